@@ -1,0 +1,55 @@
+// One account's records on this phone. Every query goes through one queue, because expo-sqlite
+// lets other queries slip into an open transaction.
+
+import pLimit from 'p-limit';
+import { migrate } from './migrations';
+import { createReader } from './reader';
+import { createWriter } from './writer';
+
+export async function createLogbook(database, { userId, deviceId, clock = Date.now }) {
+  await migrate(database);
+  const enqueue = pLimit(1);
+  const reader = createReader(database, { userId, deviceId });
+  const listeners = new Set();
+
+  async function transact(work) {
+    const writer = createWriter(reader, clock());
+    await database.execAsync('BEGIN IMMEDIATE');
+    try {
+      const result = await work(writer);
+      await database.execAsync('COMMIT');
+      return { result, changes: writer.changes };
+    } catch (error) {
+      // SQLite rolls back by itself on a full disk, and then refuses a second rollback.
+      await database.execAsync('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
+  return {
+    userId,
+    deviceId,
+    read: (work) => enqueue(() => work(reader)),
+
+    // Resolves to { result, changes } once the transaction is on disk. `source` lets a listener
+    // skip the writes that it made itself.
+    async write(work, source = 'edit') {
+      const outcome = await enqueue(() => transact(work));
+      if (outcome.changes.length > 0) {
+        // Called apart from the write, so a failing listener cannot make a saved edit look lost.
+        for (const listener of listeners) queueMicrotask(() => listener(outcome.changes, source));
+      }
+      return outcome;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close() {
+      listeners.clear();
+      return enqueue(() => database.closeAsync());
+    },
+  };
+}

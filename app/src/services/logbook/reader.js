@@ -1,0 +1,48 @@
+// Reads records from the database. Only `stored` returns tombstones.
+
+import { isLive } from '@andon/core/records/versions';
+
+const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export function createReader(database, account) {
+  // One JSON text for all rows crosses from SQLite to JavaScript far faster than a row at a time.
+  async function select(clauses, ...params) {
+    const { bodies } = await database.getFirstAsync(
+      `SELECT group_concat(body) AS bodies FROM (SELECT body FROM records ${clauses})`,
+      params,
+    );
+    return JSON.parse(`[${bodies ?? ''}]`);
+  }
+
+  const stored = (collection, ids) =>
+    select(`WHERE collection = ? AND id ${IN_LIST}`, collection, JSON.stringify(ids));
+
+  const getMany = async (collection, ids) => (await stored(collection, ids)).filter(isLive);
+
+  return {
+    ...account,
+    database,
+    select,
+    stored,
+    getMany,
+    get: async (collection, id) => (await getMany(collection, [id]))[0] ?? null,
+    all: async (collection) => (await select('WHERE collection = ?', collection)).filter(isLive),
+
+    // The rides or breaks of shifts, or the shifts of reports.
+    childrenOf: (collection, parentIds) =>
+      select(
+        `INDEXED BY records_by_parent WHERE collection = ? AND parentId ${IN_LIST}`,
+        collection,
+        JSON.stringify(parentIds),
+      ),
+
+    between: (collection, from, until) =>
+      select('WHERE collection = ? AND at >= ? AND at < ?', collection, from, until),
+
+    // Values that belong to this phone and are never synced.
+    async getLocal(key) {
+      const row = await database.getFirstAsync('SELECT value FROM local WHERE key = ?', [key]);
+      return row ? JSON.parse(row.value) : null;
+    },
+  };
+}

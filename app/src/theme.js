@@ -1,0 +1,140 @@
+// Colours, spacing and type for the whole app, on top of Paper's Material 3 themes.
+
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { control: 10, card: 16, pill: 999 };
+export const size = { target: 48, shiftTarget: 56, mainButton: 96, narrow: 480, wide: 720 };
+
+const light = {
+  primary: '#0F4596',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#DEEAFB',
+  onPrimaryContainer: '#0A2F68',
+  background: '#EBF0F7',
+  surface: '#FFFFFF',
+  surfaceVariant: '#E4EBF5',
+  onSurface: '#141C2B',
+  onSurfaceVariant: '#3D485C',
+  outline: '#707C91',
+  outlineVariant: '#D5DDE9',
+  inverseSurface: '#1D2738',
+  inverseOnSurface: '#FFFFFF',
+  inversePrimary: '#FFC857',
+  error: '#9B1118',
+  onError: '#FFFFFF',
+  errorContainer: '#FDE5E3',
+  onErrorContainer: '#73090F',
+  backdrop: 'rgba(8, 14, 26, 0.55)',
+  bar: '#0B3576',
+  barRaised: '#1A4C9C',
+  onBar: '#FFFFFF',
+  lamp: '#FFB81F',
+  onLamp: '#251800',
+  lampContainer: '#FFF1CC',
+  onLampContainer: '#543700',
+  // Fills for the main button and the state sign. Text on them is onSign.
+  offDuty: '#0F4596',
+  vacant: '#A8141B',
+  occupied: '#0A5F2D',
+  onSign: '#FFFFFF',
+  gain: '#095729',
+  mapLand: '#F2F5FA',
+  mapWater: '#CFE0F3',
+  mapRail: '#A7B3C6',
+  mapRoad: '#FFFFFF',
+};
+
+const dark = {
+  primary: '#A6C8FF',
+  onPrimary: '#071F47',
+  primaryContainer: '#1B3560',
+  onPrimaryContainer: '#DCE9FF',
+  background: '#090E17',
+  surface: '#151D2B',
+  surfaceVariant: '#212C3F',
+  onSurface: '#E9EEF6',
+  onSurfaceVariant: '#B7C2D4',
+  outline: '#7B889E',
+  outlineVariant: '#2B374B',
+  inverseSurface: '#2C3950',
+  inverseOnSurface: '#F1F5FB',
+  inversePrimary: '#FFD479',
+  error: '#FFB0AA',
+  onError: '#4A0508',
+  errorContainer: '#4D1417',
+  onErrorContainer: '#FFDAD6',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+  bar: '#0E1A30',
+  barRaised: '#1B3560',
+  onBar: '#E9EEF6',
+  lamp: '#F2B332',
+  onLamp: '#251800',
+  lampContainer: '#3A2A06',
+  onLampContainer: '#FFDF9B',
+  offDuty: '#17448C',
+  vacant: '#8C161C',
+  occupied: '#0D532B',
+  onSign: '#FFFFFF',
+  gain: '#86DDA6',
+  mapLand: '#101723',
+  mapWater: '#0A1526',
+  mapRail: '#3C4A62',
+  mapRoad: '#232E41',
+};
+
+// Viridis, from low to high: ordered by lightness, so it reads without colour vision.
+const HEAT = ['#FDE725', '#5EC962', '#21918C', '#3B528B', '#440154'];
+
+// [size, bold]. Larger than Material's scale: the phone is an arm's length away.
+const TYPE_SCALE = {
+  displayLarge: [72, true],
+  displayMedium: [52, true],
+  displaySmall: [36, true],
+  headlineLarge: [32, true],
+  headlineMedium: [28, true],
+  headlineSmall: [23, true],
+  titleLarge: [21, true],
+  titleMedium: [18, true],
+  titleSmall: [16, true],
+  labelLarge: [16, true],
+  labelMedium: [14, true],
+  labelSmall: [13, true],
+  bodyLarge: [17, false],
+  bodyMedium: [16, false],
+  bodySmall: [14, false],
+};
+
+// `faces` holds the styles of the loaded fonts: { regular, bold, figures }.
+export function buildTheme(isDark, faces) {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  const palette = isDark ? dark : light;
+  const variants = Object.entries(TYPE_SCALE).map(([variant, [fontSize, bold]]) => [
+    variant,
+    {
+      ...(bold ? faces.bold : faces.regular),
+      fontSize,
+      lineHeight: Math.round(fontSize * (fontSize > 24 ? 1.15 : 1.35)),
+      letterSpacing: 0,
+    },
+  ]);
+  const raised = [1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.surface]);
+
+  return {
+    ...base,
+    roundness: 3,
+    fonts: configureFonts({ config: { ...Object.fromEntries(variants), default: faces.regular } }),
+    figures: { ...faces.figures, fontVariant: ['tabular-nums'] },
+    // The strongest cells stand out most: darkest on a light map, brightest on a dark one.
+    heat: isDark ? [...HEAT].reverse() : HEAT,
+    colors: {
+      ...base.colors,
+      ...palette,
+      secondary: palette.primary,
+      secondaryContainer: palette.primaryContainer,
+      onSecondaryContainer: palette.onPrimaryContainer,
+      onBackground: palette.onSurface,
+      elevation: { level0: 'transparent', ...Object.fromEntries(raised) },
+    },
+  };
+}

@@ -1,0 +1,14 @@
+// List helpers that Node 20 and Hermes lack.
+
+export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
