@@ -1,7 +1,7 @@
 // Numbers and times as people type them, in a form or a spreadsheet. Unreadable text gives NaN.
 
 // NFKC turns full-width digits and signs into plain ones.
-const plain = (text) => text.normalize('NFKC').trim();
+export const plain = (text) => text.normalize('NFKC').trim();
 
 // Shift_JIS decodes its yen sign as a backslash.
 const AMOUNT = /^[¥\\]?\s*(-?(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?)\s*[円%]?$/;
