@@ -1,0 +1,9 @@
+// What this phone remembers outside any account's database: who is signed in, and how the
+// first screen should look.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const readPreference = async (key) => JSON.parse(await AsyncStorage.getItem(key));
+
+export const savePreference = (key, value) =>
+  value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(value));

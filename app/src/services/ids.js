@@ -1,0 +1,5 @@
+// Ids for records that are made offline.
+
+import 'react-native-get-random-values';
+
+export { v4 as newId } from 'uuid';

@@ -1,0 +1,46 @@
+// Opens the signed-in account's own database. The screens and the background task share one
+// connection, and neither waits for Firebase Auth to learn whose it is.
+
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { readPreference, savePreference } from '../devicePreferences';
+import { newId } from '../ids';
+import { createLogbook } from './logbook';
+
+const databaseName = (userId) => `logbook-${userId}.db`;
+const opened = new Map();
+
+// { userId, email }, or null when nobody is signed in.
+export const readStoredAccount = () => readPreference('account');
+export const storeAccount = (account) => savePreference('account', account);
+
+async function readDeviceId() {
+  const stored = await readPreference('deviceId');
+  if (stored) return stored;
+  const deviceId = newId();
+  await savePreference('deviceId', deviceId);
+  return deviceId;
+}
+
+async function open(userId) {
+  try {
+    const database = await openDatabaseAsync(databaseName(userId));
+    return await createLogbook(database, { userId, deviceId: await readDeviceId() });
+  } catch (error) {
+    opened.delete(userId);
+    throw error;
+  }
+}
+
+export async function openStoredLogbook() {
+  const account = await readStoredAccount();
+  if (!account) return null;
+  if (!opened.has(account.userId)) opened.set(account.userId, open(account.userId));
+  return opened.get(account.userId);
+}
+
+export async function closeLogbook(logbook, { erase }) {
+  await storeAccount(null);
+  opened.delete(logbook.userId);
+  await logbook.close();
+  if (erase) await deleteDatabaseAsync(databaseName(logbook.userId));
+}
