@@ -1,0 +1,33 @@
+// Lists of pool entries: adding them up, and writing them as compact text.
+
+import { groupBy, sum } from '../lists.js';
+import { entryAt, keyId, slotOf } from './keys.js';
+
+export const totalsOf = (parts) => ({
+  rides: sum(parts, (part) => part.rides),
+  fareSumYen: sum(parts, (part) => part.fareSumYen),
+});
+
+export const entryOf = (key, { rides, fareSumYen }) =>
+  entryAt(key.cell, slotOf(key), rides, fareSumYen);
+
+// One entry for each key.
+export const mergeEntries = (entries) =>
+  [...groupBy(entries, keyId).values()].map((same) => entryOf(same[0], totalsOf(same)));
+
+// JSON of the form [[cell, [slot, rides, fareSumYen, slot, …]], …].
+export function encodeEntries(entries) {
+  const cells = [...groupBy(entries, (entry) => entry.cell)];
+  const numbersOf = (entry) => [slotOf(entry), entry.rides, entry.fareSumYen];
+  return JSON.stringify(cells.map(([cell, own]) => [cell, own.flatMap(numbersOf)]));
+}
+
+export function decodeEntries(text) {
+  const entries = [];
+  for (const [cell, numbers] of JSON.parse(text)) {
+    for (let at = 0; at < numbers.length; at += 3) {
+      entries.push(entryAt(cell, numbers[at], numbers[at + 1], numbers[at + 2]));
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,62 @@
+// The few documents that every phone reads, each { builtAt, days, totals }. However much has been
+// published they stay within a fixed size, because thin entries are folded into coarser ones.
+
+import { decodeEntries, encodeEntries, entryOf, mergeEntries } from './entries.js';
+import { coarserKey } from './keys.js';
+import { daysCovered, widenPeriod } from './ledger.js';
+
+export const MAX_PACKS = 5;
+const ENTRIES_PER_PACK = 10_000;
+const FLOOR_GROWTH = 1.25;
+
+function foldSpan(entries, hourSpan, floor) {
+  const isThin = (entry) => entry.hourSpan === hourSpan && entry.rides < floor;
+  return mergeEntries(
+    entries.map((entry) => (isThin(entry) ? entryOf(coarserKey(entry), entry) : entry)),
+  );
+}
+
+// An hour with fewer than `floor` rides joins its four hours, and those, if still thin, their day.
+const foldBelow = (entries, floor) => foldSpan(foldSpan(entries, 1, floor), 4, floor);
+
+// Takes ledgers one at a time, so that the server never holds much more than the packs will.
+export function createPacker(maxEntries = MAX_PACKS * ENTRIES_PER_PACK) {
+  let entries = [];
+  let floor = 1;
+  let period = null;
+
+  function shrink() {
+    while (entries.length > maxEntries && entries.some(coarserKey)) {
+      floor = Math.ceil(floor * FLOOR_GROWTH);
+      entries = foldBelow(entries, floor);
+    }
+    // Only a pool far wider than Tokyo is still too large. It loses its quietest places.
+    if (entries.length > maxEntries) {
+      entries = entries.sort((a, b) => b.rides - a.rides).slice(0, maxEntries);
+    }
+  }
+
+  return {
+    add(ledger) {
+      period = widenPeriod(period, [ledger.firstDate, ledger.lastDate]);
+      entries.push(...foldBelow(decodeEntries(ledger.totals), floor));
+      if (entries.length > 2 * maxEntries) shrink();
+    },
+
+    finish(builtAt) {
+      shrink();
+      return Array.from({ length: Math.ceil(entries.length / ENTRIES_PER_PACK) }, (_, n) => ({
+        builtAt,
+        days: daysCovered(period),
+        totals: encodeEntries(entries.slice(n * ENTRIES_PER_PACK, (n + 1) * ENTRIES_PER_PACK)),
+      }));
+    },
+  };
+}
+
+// The pool as a phone holds it. There are no packs until something is published.
+export const unpackPool = (packs) => ({
+  builtAt: packs[0]?.builtAt ?? 0,
+  days: packs[0]?.days ?? 1,
+  entries: packs.flatMap((pack) => decodeEntries(pack.totals)),
+});
