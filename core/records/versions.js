@@ -12,6 +12,19 @@ export const stampEdit = (record, previous, { now, deviceId }) => ({
   deviceId,
 });
 
+const REPAIR_MARK = '--';
+
+// A repair is the app's guess at when something ended. It sorts just above the version that it
+// mends, so whatever a driver did to that version beats it, however late that arrives. Between
+// two repairs, the later end wins.
+export function stampRepair(record, endAt, deviceId) {
+  const [author] = record.deviceId.split(REPAIR_MARK);
+  const end = String(endAt).padStart(13, '0');
+  return { ...record, deviceId: `${author}${REPAIR_MARK}${end}-${deviceId}` };
+}
+
+export const isRepair = ({ deviceId = '' }) => deviceId.includes(REPAIR_MARK);
+
 export const tombstone = (id) => ({ id, deleted: true });
 
 export const isLive = (record) => Boolean(record) && !record.deleted;

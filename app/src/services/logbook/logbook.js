@@ -4,6 +4,7 @@
 import pLimit from 'p-limit';
 import { migrate } from './migrations';
 import { createReader } from './reader';
+import { inTransaction } from './transaction';
 import { createWriter } from './writer';
 
 export async function createLogbook(database, { userId, deviceId, clock = Date.now }) {
@@ -14,16 +15,8 @@ export async function createLogbook(database, { userId, deviceId, clock = Date.n
 
   async function transact(work) {
     const writer = createWriter(reader, clock());
-    await database.execAsync('BEGIN IMMEDIATE');
-    try {
-      const result = await work(writer);
-      await database.execAsync('COMMIT');
-      return { result, changes: writer.changes };
-    } catch (error) {
-      // SQLite rolls back by itself on a full disk, and then refuses a second rollback.
-      await database.execAsync('ROLLBACK').catch(() => {});
-      throw error;
-    }
+    const result = await inTransaction(database, () => work(writer));
+    return { result, changes: writer.changes };
   }
 
   return {

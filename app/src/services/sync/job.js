@@ -1,0 +1,39 @@
+// Work that runs one at a time, once more if it was asked for meanwhile, and again after a
+// growing pause when it fails.
+
+import { MINUTE_MS, SECOND_MS } from '@andon/core/calendar';
+
+const FIRST_PAUSE_MS = 5 * SECOND_MS;
+const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
+
+// Returns the function that asks for a run.
+export function createJob(work, { signal, onError }) {
+  let wanted = false;
+  let running = false;
+  let failures = 0;
+  let timer;
+
+  async function run() {
+    wanted = true;
+    if (running) return;
+    running = true;
+    clearTimeout(timer);
+    while (wanted && !signal.aborted) {
+      wanted = false;
+      try {
+        await work();
+        failures = 0;
+      } catch (error) {
+        failures += 1;
+        if (!signal.aborted) await onError(error);
+      }
+    }
+    running = false;
+    if (failures > 0 && !signal.aborted) {
+      timer = setTimeout(run, Math.min(FIRST_PAUSE_MS * 2 ** (failures - 1), LONGEST_PAUSE_MS));
+    }
+  }
+
+  signal.addEventListener('abort', () => clearTimeout(timer));
+  return run;
+}
