@@ -6,12 +6,18 @@ import { MINUTE_MS, SECOND_MS } from '@andon/core/calendar';
 const FIRST_PAUSE_MS = 5 * SECOND_MS;
 const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
 
-// Returns the function that asks for a run.
-export function createJob(work, { signal, onError }) {
+// Returns the function that asks for a run. Work that never ends, such as listening, says that it
+// is well again by calling the function that it is handed.
+export function createJob(work, { signal, onError, onWell }) {
   let wanted = false;
   let running = false;
   let failures = 0;
   let timer;
+
+  function well() {
+    failures = 0;
+    onWell();
+  }
 
   async function run() {
     wanted = true;
@@ -21,8 +27,8 @@ export function createJob(work, { signal, onError }) {
     while (wanted && !signal.aborted) {
       wanted = false;
       try {
-        await work();
-        failures = 0;
+        await work(well);
+        well();
       } catch (error) {
         failures += 1;
         if (!signal.aborted) await onError(error);

@@ -25,7 +25,7 @@ async function readBatch({ database }) {
 
 // All refusals look alike. A newer copy on the server explains this one, and replaces the record;
 // otherwise the version that was sent is still there to be marked.
-async function settleRefusal(logbook, cloud, entry) {
+async function settleRefusal({ logbook, cloud }, entry) {
   const copies = await cloud.fetchOne(entry.collection, entry.record.id);
   await logbook.write(async (writer) => {
     await receive(writer, entry.collection, copies);
@@ -33,25 +33,25 @@ async function settleRefusal(logbook, cloud, entry) {
   });
 }
 
-async function sendBatch(logbook, cloud, entries) {
+async function sendBatch(link, entries) {
   try {
-    await cloud.send(entries);
+    await link.cloud.send(entries);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (entries.length === 1) return settleRefusal(logbook, cloud, entries[0]);
+    if (entries.length === 1) return settleRefusal(link, entries[0]);
     // Halving finds the few refused records without a round trip for each of the others.
     const half = Math.ceil(entries.length / 2);
-    await sendBatch(logbook, cloud, entries.slice(0, half));
-    return sendBatch(logbook, cloud, entries.slice(half));
+    await sendBatch(link, entries.slice(0, half));
+    return sendBatch(link, entries.slice(half));
   }
-  await logbook.write((writer) => writer.mark(entries, 'synced'));
+  await link.logbook.write((writer) => writer.mark(entries, 'synced'));
 }
 
-export async function sendPending(logbook, cloud) {
+export async function sendPending(link) {
   for (;;) {
-    const entries = await logbook.read(readBatch);
+    const entries = await link.logbook.read(readBatch);
     if (entries.length === 0) return;
-    await sendBatch(logbook, cloud, entries);
+    await sendBatch(link, entries);
   }
 }
 

@@ -9,7 +9,7 @@ import { receive } from './inbox';
 async function findRepairs(reader) {
   const unfinished = await reader.database.getAllAsync(
     `SELECT collection, id, parentId FROM records INDEXED BY records_unfinished
-     WHERE unfinished = 1`,
+     WHERE unfinished = 1 ORDER BY collection, id`,
   );
   const rows = unfinished.filter(({ collection }) => collection !== 'shifts');
   const wanted = unfinished.map((row) => (rows.includes(row) ? row.parentId : row.id));
@@ -22,7 +22,7 @@ async function findRepairs(reader) {
   };
 }
 
-export async function repairShifts(logbook, cloud) {
+export async function repairShifts({ logbook, cloud }) {
   for (;;) {
     const found = await logbook.read(findRepairs);
     const { repairs, grounds } = found;

@@ -22,7 +22,7 @@ async function fetchLatestLog(cloud) {
   return { shifts, rides, breaks };
 }
 
-export async function beginRestore(logbook, cloud) {
+export async function beginRestore({ logbook, cloud }) {
   if (await logbook.read(readRestore)) return;
   const [latestLog, fareTables, counts] = await Promise.all([
     fetchLatestLog(cloud),
