@@ -35,3 +35,7 @@ export function fareAtStep(table, step, onAt) {
 
 export const computeFare = (table, travel, onAt) =>
   fareAtStep(table, Math.ceil(stepsRun(table, travel, onAt)), onAt);
+
+// A ride with no distance has no honest estimate.
+export const estimateFare = (table, travel, onAt) =>
+  travel.distanceM > 0 ? computeFare(table, travel, onAt) : 0;

@@ -4,7 +4,7 @@
 import { SECOND_MS } from '../calendar.js';
 import { metresBetween } from './geometry.js';
 
-// The longest spacing that keeps every recorded phone drive within 3%.
+// At any longer spacing, a phone that gives no speed cuts winding streets short by over 3%.
 export const SAMPLE_MS = 3 * SECOND_MS;
 export const MAX_ACCURACY_M = 50;
 export const MAX_SPEED_MPS = 150 / 3.6;

@@ -1,7 +1,7 @@
 // What the track adds to a shift's records after the presses: missing places, distance that came
 // late, and the end of a forgotten break. Each edit costs a write to the server, so they are few.
 
-import { computeFare } from '../fare/fare.js';
+import { estimateFare } from '../fare/fare.js';
 import { setOffAt } from './setOff.js';
 import { followRides, isAsMeasured, rideTravel, shiftDistanceM } from './stint.js';
 
@@ -10,7 +10,7 @@ const WORTH_CORRECTING_M = 25;
 
 // Running distances are saved this often, for a phone that may have to take over.
 const SHIFT_SAVED_EVERY_M = 15_000;
-const RIDE_SAVED_EVERY_M = 5000;
+const RIDE_SAVED_EVERY_M = 10_000;
 
 function placeFields(track, record, instant, latField, lngField) {
   const stored = { lat: record[latField], lng: record[lngField] };
@@ -39,7 +39,7 @@ function rideFields({ stint, track, fareTable }, ride) {
 
   const places = { ...pickup, ...placeFields(track, ride, ride.offAt, 'offLat', 'offLng') };
   if (changeM < WORTH_CORRECTING_M || !isAsMeasured(stint, ride)) return places;
-  const computedFareYen = computeFare(fareTable, travel, ride.onAt);
+  const computedFareYen = estimateFare(fareTable, travel, ride.onAt);
   const isEstimate = ride.needsReview && ride.fareYen === ride.computedFareYen;
   return { ...places, distanceM, computedFareYen, ...(isEstimate && { fareYen: computedFareYen }) };
 }

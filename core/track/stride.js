@@ -47,7 +47,7 @@ function followsOn(before, from, to) {
   return swerveM <= Math.min(hairpinM, gripM);
 }
 
-// `before` is the fix ahead of `from`, or null. `rolling` means that the receiver's own speed
+// `before` is the fix that led to `from`, or null. `rolling` means that the receiver's own speed
 // vouches for the movement.
 export function measureStride(before, from, to) {
   const seconds = secondsBetween(from, to);

@@ -9,6 +9,7 @@ import { isOutvoted, nextPoint, wasRefused } from './trackPoints.js';
 
 export const FRESH_MS = 15 * SECOND_MS;
 const FILL_IN_MS = 30 * SECOND_MS;
+// Twenty minutes at the sampling rate.
 const KEPT_POINTS = 400;
 
 const positionOf = ({ lat, lng, t }) => ({ lat, lng, t });
@@ -64,7 +65,11 @@ export function createTrack() {
     const before = points[next - 1]?.odometer;
     while (next < points.length && wasRefused(points[next])) next += 1;
     const after = points[next]?.odometer;
-    return { travel: travelAt(instant, before, after), place: placeAt(instant, before, after) };
+    return {
+      travel: travelAt(instant, before, after),
+      place: placeAt(instant, before, after),
+      lastFixAt: before?.last.t,
+    };
   }
 
   const isSlotTaken = (fix) => {
@@ -103,6 +108,8 @@ export function createTrack() {
     travelBetween(from, until) {
       const [start, end] = [markAt(from), markAt(until)];
       if (!start || !end) return null;
+      // With no fix in between, a share of the gap would be a guess.
+      if (start.lastFixAt === end.lastFixAt) return NO_TRAVEL;
       const travel = combine(start.travel, end.travel, (a, b) => Math.max(0, Math.round(b - a)));
       return { ...travel, slowM: Math.min(travel.slowM, travel.distanceM) };
     },

@@ -45,10 +45,11 @@ export async function openTrackedShift(logbook, openingLog) {
       const readLog = async () => (await readShiftLogs(writer, [shiftId]))[0];
       fareTable = await readFareTable(writer);
       if (!(await writer.get('shifts', shiftId))) return { log, stint };
-      const next = followUp({ log: await readLog(), stint, track, fareTable });
+      const pressed = await readLog();
+      const next = followUp({ log: pressed, stint, track, fareTable });
       await writer.apply(next.edits);
       await writer.setLocal(STINT_KEY, next.stint);
-      return { log: await readLog(), stint: next.stint };
+      return { log: writer.changes.length > 0 ? await readLog() : pressed, stint: next.stint };
     }, TRACKING_SOURCE);
     ({ log, stint } = result);
     instants = instantsToMark(stint, log);
@@ -71,20 +72,22 @@ export async function openTrackedShift(logbook, openingLog) {
     async add(batch) {
       const latest = Date.now() + CLOCK_SLACK_MS;
       const fixes = track.add(batch.filter((fix) => isInStint(fix) && fix.t <= latest));
-      // What a full disk refused goes out with the next batch.
       unstored += toTrackText(fixes);
       if (!unstored) return;
-      await appendToTrack(userId, shiftId, unstored);
-      unstored = '';
-
-      const isLongOverdue = fixes.some((fix) => fix.t < track.heldFrom());
-      if (isLongOverdue) await load();
-      if (isLongOverdue || isFollowUpDue({ log, stint, track, fareTable })) await updateRecords();
-      track.trim(instants);
+      try {
+        const isLongOverdue = fixes.some((fix) => fix.t < track.heldFrom());
+        if (isLongOverdue) await load();
+        if (isLongOverdue || isFollowUpDue({ log, stint, track, fareTable })) await updateRecords();
+        track.trim(instants);
+      } finally {
+        // What a full disk refuses goes out with the next batch.
+        await appendToTrack(userId, shiftId, unstored);
+        unstored = '';
+      }
     },
 
     travelOf: (ride) => rideTravel(stint, track, ride),
     position: () => track.newest(),
-    distanceM: () => shiftDistanceM(stint, track, log.shift),
+    distanceAt: (instant) => shiftDistanceM(stint, track, { ...log.shift, returnAt: instant }),
   };
 }

@@ -94,10 +94,12 @@ function createTracker(logbook) {
   });
 
   const travelOf = (ride) => tracked?.travelOf(ride) ?? { distanceM: ride.distanceM };
+  const shiftDistanceAt = (instant) => tracked?.distanceAt(instant) ?? log?.shift.distanceM ?? 0;
 
   return {
     receive,
     travelOf,
+    shiftDistanceAt,
 
     reconcile() {
       stopped = false;
@@ -115,7 +117,7 @@ function createTracker(logbook) {
       const ride = log && openRide(log);
       return {
         position: tracked?.position() ?? null,
-        shiftDistanceM: tracked?.distanceM() ?? log?.shift.distanceM ?? 0,
+        shiftDistanceM: shiftDistanceAt(Infinity),
         rideId: ride?.id ?? null,
         travel: ride && travelOf(ride),
         failed: failedSteps.size > 0,
