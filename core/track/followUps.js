@@ -8,9 +8,13 @@ import { followRides, isAsMeasured, rideTravel, shiftDistanceM } from './stint.j
 // A smaller correction is within the wander of one fix.
 const WORTH_CORRECTING_M = 25;
 
-// Running distances are saved this often, for a phone that may have to take over.
-const SHIFT_SAVED_EVERY_M = 15_000;
-const RIDE_SAVED_EVERY_M = 10_000;
+// A running shift's distance is saved this often, for a phone that may have to take over.
+const SAVED_EVERY_M = 15_000;
+
+const isWorthCorrecting = (record, distanceM) =>
+  Math.abs(distanceM - record.distanceM) >= WORTH_CORRECTING_M;
+
+const isSaveDue = (stint, distanceM) => distanceM - stint.lastSaveM >= SAVED_EVERY_M;
 
 function placeFields(track, record, instant, latField, lngField) {
   const stored = { lat: record[latField], lng: record[lngField] };
@@ -19,26 +23,29 @@ function placeFields(track, record, instant, latField, lngField) {
   return lat === stored.lat && lng === stored.lng ? {} : { [latField]: lat, [lngField]: lng };
 }
 
-function shiftFields({ stint, track }, shift) {
+// A phone whose last save is still unsent may have been replaced without knowing it. More saves
+// would help nobody, and as the newest edit they could undo the other phone's Return.
+function shiftFields({ stint, track, isShiftUploaded }, shift) {
   const distanceM = shiftDistanceM(stint, track, shift);
-  const dueM = shift.status === 'active' ? SHIFT_SAVED_EVERY_M : WORTH_CORRECTING_M;
+  const isDue =
+    shift.status === 'active'
+      ? isShiftUploaded && isSaveDue(stint, distanceM)
+      : isWorthCorrecting(shift, distanceM);
   return {
     ...placeFields(track, shift, shift.departAt, 'departLat', 'departLng'),
-    ...(Math.abs(distanceM - shift.distanceM) >= dueM && { distanceM }),
+    ...(isDue && { distanceM }),
   };
 }
 
 function rideFields({ stint, track, fareTable }, ride) {
   if (ride.manual) return {};
-  const travel = rideTravel(stint, track, ride);
-  const { distanceM } = travel;
-  const changeM = Math.abs(distanceM - ride.distanceM);
   const pickup = placeFields(track, ride, ride.onAt, 'onLat', 'onLng');
-  if (ride.offAt === null)
-    return { ...pickup, ...(changeM >= RIDE_SAVED_EVERY_M && { distanceM }) };
+  if (ride.offAt === null) return pickup;
 
   const places = { ...pickup, ...placeFields(track, ride, ride.offAt, 'offLat', 'offLng') };
-  if (changeM < WORTH_CORRECTING_M || !isAsMeasured(stint, ride)) return places;
+  const travel = rideTravel(stint, track, ride);
+  const { distanceM } = travel;
+  if (!isWorthCorrecting(ride, distanceM) || !isAsMeasured(stint, ride)) return places;
   const computedFareYen = estimateFare(fareTable, travel, ride.onAt);
   const isEstimate = ride.needsReview && ride.fareYen === ride.computedFareYen;
   return { ...places, distanceM, computedFareYen, ...(isEstimate && { fareYen: computedFareYen }) };
@@ -68,16 +75,20 @@ function dueEdits(tracked) {
 }
 
 // The edits that are due, and the stint to store with them.
-export function followUp({ log, stint, track, fareTable }) {
-  const edits = dueEdits({ log, stint: followRides(stint, log), track, fareTable });
+export function followUp(tracked) {
+  const { log, stint, track } = tracked;
+  const edits = dueEdits({ ...tracked, stint: followRides(stint, log) });
   const corrected = edits.rides
     .filter((edit) => 'computedFareYen' in edit)
     .map((edit) => ({ ...log.rides.find((ride) => ride.id === edit.id), ...edit }));
-  return { edits, stint: followRides(stint, log, corrected) };
+  const distanceM = shiftDistanceM(stint, track, log.shift);
+  const lastSaveM = isSaveDue(stint, distanceM) ? distanceM : stint.lastSaveM;
+  return { edits, stint: { ...followRides(stint, log, corrected), lastSaveM } };
 }
 
 // Asked after every batch of fixes, so it looks only at the rows that new fixes can change.
 export function isFollowUpDue({ log, stint, track, fareTable }) {
+  if (isSaveDue(stint, shiftDistanceM(stint, track, log.shift))) return true;
   const isRecent = (endAt) => endAt === null || endAt >= track.heldFrom();
   const recent = {
     shift: log.shift,

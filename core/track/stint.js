@@ -10,6 +10,7 @@ export const beginStint = (log, now) => ({
   // The shift's latest edit is its Depart or its takeover.
   since: Math.min(now, Math.max(log.shift.editedAt, lastPressAt(log))),
   carriedShiftM: log.shift.distanceM,
+  lastSaveM: log.shift.distanceM,
   carriedRide: null,
   measured: {},
 });
@@ -38,7 +39,7 @@ export function followRides(stint, log, corrected = []) {
   return { ...stint, carriedRide, measured };
 }
 
-// What the other phone had saved, and at least the straight line from the pickup.
+// What was already on the ride, and at least the straight line from the pickup.
 function carriedRideM(stint, track, ride) {
   if (ride.id !== stint.carriedRide?.id) return 0;
   const first = track.first();

@@ -27,6 +27,8 @@ export async function openCab() {
     get: (collection, id) => cab.logbook.read((reader) => reader.get(collection, id)),
     deliver: (...stretches) => deliver(stretches.flat().map(asLocation)),
 
+    upload: () => database.runAsync("UPDATE records SET syncState = 'synced'"),
+
     // What a kill leaves: the database and the files, and nothing in memory.
     async restart() {
       cab.logbook = await createLogbook(database, { userId: 'driver', deviceId: 'phone' });
@@ -42,6 +44,12 @@ export async function openCab() {
     async depart(fields) {
       await cab.save('shifts', { ...shift, ...fields });
       await cab.tracker.reconcile();
+    },
+
+    async departAndBoard() {
+      await cab.depart();
+      await cab.drive(600);
+      await cab.passengerOn();
     },
 
     // From a standstill to a standstill.

@@ -2,17 +2,12 @@
 
 import { DAY_MS } from '@andon/core/calendar';
 import { listTrackedShiftIds, removeTrack } from './trackFiles';
-import { TRACKING_SOURCE } from './trackedShift';
+import { TRACKING_SOURCE, isUploaded } from './trackedShift';
 
 export { removeAllTracks } from './trackFiles';
 
 const KEPT_MS = 30 * DAY_MS;
 const UPLOADED_KEY = 'tracksUploadedAt';
-
-async function isUploaded(reader, shiftId) {
-  const clauses = "WHERE collection = 'shifts' AND id = ? AND syncState = 'synced'";
-  return (await reader.select(clauses, shiftId)).length > 0;
-}
 
 // The 30 days run from the first call that finds the shift uploaded.
 export async function purgeOldTracks(logbook, now) {

@@ -15,6 +15,11 @@ export const TRACKING_SOURCE = 'tracking';
 const STINT_KEY = 'trackingStint';
 const CLOCK_SLACK_MS = MINUTE_MS;
 
+export async function isUploaded(reader, shiftId) {
+  const clauses = "WHERE collection = 'shifts' AND id = ? AND syncState = 'synced'";
+  return (await reader.select(clauses, shiftId)).length > 0;
+}
+
 // Once another phone tracks the shift, coming back to this one is a new stint.
 export const endStintOf = (logbook, shiftIds) =>
   logbook.write(async (writer) => {
@@ -46,7 +51,8 @@ export async function openTrackedShift(logbook, openingLog) {
       fareTable = await readFareTable(writer);
       if (!(await writer.get('shifts', shiftId))) return { log, stint };
       const pressed = await readLog();
-      const next = followUp({ log: pressed, stint, track, fareTable });
+      const isShiftUploaded = await isUploaded(writer, shiftId);
+      const next = followUp({ log: pressed, stint, track, fareTable, isShiftUploaded });
       await writer.apply(next.edits);
       await writer.setLocal(STINT_KEY, next.stint);
       return { log: writer.changes.length > 0 ? await readLog() : pressed, stint: next.stint };

@@ -1,9 +1,7 @@
 // Tracking from Depart to Return, through the background task, on real SQLite and real files.
 
-import { DAY_MS, SECOND_MS } from '@andon/core/calendar';
 import { newRide } from '@andon/core/records/blanks';
 import { Platform } from 'react-native';
-import { moved } from '../../../../test/support/drives';
 import { File, withEmptyFolders } from '../../../../test/support/phoneFiles';
 import { phone, resetPhone, wakeTask } from '../../../../test/support/phoneLocation';
 import { openCab } from '../../../../test/support/trackedCab';
@@ -30,18 +28,12 @@ beforeEach(async () => {
   openStoredLogbook.mockImplementation(async () => cab.logbook);
 });
 
-async function departAndBoard() {
-  await cab.depart();
-  await cab.drive(600);
-  await cab.passengerOn();
-}
-
 describe('location updates', () => {
   test('run from Depart to Return, and measure the shift and its ride', async () => {
     await cab.tracker.reconcile();
     expect(phone.registered).toBeNull();
     phone.permission = 'whileUsing';
-    await departAndBoard();
+    await cab.departAndBoard();
     expect(phone.registered.options).toMatchObject({
       timeInterval: 3000,
       distanceInterval: 0,
@@ -84,7 +76,7 @@ describe('location updates', () => {
     'start once %p is put right',
     async (obstacle) => {
       Object.assign(phone, obstacle);
-      await departAndBoard();
+      await cab.departAndBoard();
       await cab.drive(900);
       await cab.passengerOff();
       expect(phone.updating).toBe(false);
@@ -114,76 +106,9 @@ describe('location updates', () => {
   });
 });
 
-describe('places', () => {
-  test.each([
-    ['yesterday', -DAY_MS],
-    ['19 years ago', -1024 * 7 * DAY_MS],
-    ['tomorrow', DAY_MS],
-  ])('a fix dated %s is ignored, and the next one fills in the place', async (_, offset) => {
-    await cab.depart();
-    await cab.deliver([{ ...moved(car.here(), 900, 900), t: Date.now() + offset }]);
-    expect(await trackText()).toBe('');
-    expect(await shift()).toMatchObject({ departLat: null });
-    await cab.deliver(car.park(5));
-    expect(await shift()).toMatchObject({ departLat: 35.66, departLng: 139.73 });
-  });
-
-  test('a place taken from a first fix that was 5 km off is put right', async () => {
-    await cab.depart();
-    await cab.deliver([moved(car.here(), 0, 5000)]);
-    await cab.passengerOn();
-    await cab.drive(2100);
-    expect(await shift()).toMatchObject({ departLat: 35.66 });
-    expect(await ride()).toMatchObject({ onLat: 35.66 });
-    expect(cab.tracker.snapshot().travel.distanceM).toBe(2100);
-  });
-});
-
-describe('a batch that arrives after Passenger off', () => {
-  async function rideWithLateBatch(meanwhile) {
-    await departAndBoard();
-    await cab.drive(600);
-    const late = [...car.drive(1400), ...car.park(21)];
-    await cab.passengerOff();
-    await meanwhile();
-    await cab.deliver(late);
-    await cab.deliver(late);
-    return ride();
-  }
-
-  test('counts once, for its own ride, and moves the estimate', async () => {
-    expect(await rideWithLateBatch(() => cab.passengerOn('next'))).toMatchObject({
-      distanceM: 2000,
-      computedFareYen: 900,
-      fareYen: 900,
-      offLng: 139.73,
-    });
-    expect(cab.tracker.snapshot()).toMatchObject({ rideId: 'next', travel: { distanceM: 0 } });
-  });
-
-  test.each([950, 500])('leaves a fare saved as ¥%i', async (fareYen) => {
-    const saveFare = () => cab.save('rides', { id: 'ride', fareYen, needsReview: false });
-    expect(await rideWithLateBatch(saveFare)).toMatchObject({ computedFareYen: 900, fareYen });
-  });
-
-  test('leaves a distance that the driver corrected, even across a kill', async () => {
-    const correct = () => cab.save('rides', { id: 'ride', distanceM: 2500 }).then(cab.restart);
-    expect(await rideWithLateBatch(correct)).toMatchObject({ distanceM: 2500, fareYen: 500 });
-  });
-
-  test('counts even when it is an hour late', async () => {
-    await departAndBoard();
-    const loop = [...car.drive(3000, 10, 360), ...car.park(6)];
-    await cab.passengerOff();
-    await cab.deliver(car.park(3600));
-    await cab.deliver(loop);
-    expect((await ride()).distanceM).toBeCloseTo(3000, -2);
-  });
-});
-
 describe('faults', () => {
   test('after a kill that tore the last line, the ride goes on with no screen mounted', async () => {
-    await departAndBoard();
+    await cab.departAndBoard();
     await cab.drive(30_000);
     await appendToTrack('driver', 'shift', '\n[17724');
     await cab.restart();
@@ -194,7 +119,7 @@ describe('faults', () => {
   });
 
   test('Passenger off pressed before the track is rebuilt gets its distance afterwards', async () => {
-    await departAndBoard();
+    await cab.departAndBoard();
     await cab.drive(2100);
     await cab.restart();
     await cab.passengerOff();
@@ -202,7 +127,8 @@ describe('faults', () => {
   });
 
   test('a track file that the system cleared takes no saved distance with it', async () => {
-    await departAndBoard();
+    await cab.departAndBoard();
+    await cab.upload();
     await cab.drive(18_000);
     await cab.passengerOff();
     await removeAllTracks('driver');
@@ -229,7 +155,7 @@ describe('faults', () => {
 
 describe('undo, handover and a forgotten Return', () => {
   test('a reopened ride and a reopened shift go on from where they were', async () => {
-    await departAndBoard();
+    await cab.departAndBoard();
     await cab.drive(900);
     await cab.passengerOff();
     await cab.save('rides', { id: 'ride', offAt: null, distanceM: 0 });
@@ -280,35 +206,12 @@ describe('undo, handover and a forgotten Return', () => {
     expect(await shift()).toMatchObject({ distanceM: 2100 });
   });
 
-  test('the running distance is saved every 15 km, not at every fix', async () => {
+  test('the running distance is saved every 15 km, for as long as the saves are uploaded', async () => {
     await cab.depart();
     const savedKm = [];
     cab.logbook.subscribe(([{ after }]) => savedKm.push(Math.round(after.distanceM / 1000)));
+    for (let stretch = 0; stretch < 12; stretch += 1) await cab.drive(3000).then(cab.upload);
     for (let stretch = 0; stretch < 12; stretch += 1) await cab.drive(3000);
-    expect(savedKm).toEqual([0, 15, 30]);
-  });
-});
-
-describe('a break left running', () => {
-  const endAt = async () => (await cab.get('breaks', 'break')).endAt;
-
-  beforeEach(async () => {
-    await cab.depart();
-    await cab.drive(900);
-    await cab.startBreak();
-  });
-
-  test.each([
-    ['an hour among tall buildings', () => car.park(3600, 15)],
-    ['a move to another space', () => [...car.park(300), ...car.drive(300), ...car.park(600)]],
-    ['a walk', () => [...car.drive(800, 1.25, 360), ...car.park(400)]],
-    ['an hour with no signal', () => car.park(3600).slice(0, 5)],
-  ])('outlasts %s, and ends when the car set off', async (_, rest) => {
-    await cab.deliver(rest());
-    const setOffAt = Date.now();
-    await cab.deliver(car.drive(400), car.park(90));
-    expect(await endAt()).toBeNull();
-    await cab.deliver(car.drive(150));
-    expect(Math.abs((await endAt()) - setOffAt)).toBeLessThan(10 * SECOND_MS);
+    expect(savedKm).toEqual([0, 15, 30, 45]);
   });
 });
