@@ -7,7 +7,7 @@ import { MAX_NAME_LENGTH, WEATHERS } from '../vocabulary.js';
 
 export const ALERT_KINDS = ['rain', 'rail', 'event', 'airport'];
 export const SEVERITIES = ['low', 'high'];
-export const MAX_ALERT_LENGTH = 120;
+const MAX_ALERT_LENGTH = 120;
 
 const wording = (maxLength) => v.pipe(v.string(), v.trim(), v.maxLength(maxLength));
 
@@ -35,14 +35,17 @@ const weatherSchema = v.object({ weather: v.picklist(WEATHERS), startsAt: stored
 
 export const WEATHER_ID = 'weather';
 
+function validOrNull(schema, record) {
+  const { success, output } = v.safeParse(schema, record);
+  return success ? { id: record.id, ...output } : null;
+}
+
 // `records` are the fields of the feed's documents, each with its id.
 export function readFeed(records) {
-  const report = records.find(({ id }) => id === WEATHER_ID);
+  const weatherRecord = records.find(({ id }) => id === WEATHER_ID);
+  const report = validOrNull(weatherSchema, weatherRecord);
   return {
-    alerts: records.flatMap((record) => {
-      const { success, output } = v.safeParse(alertSchema, record);
-      return success ? { id: record.id, ...output } : [];
-    }),
-    weather: v.is(weatherSchema, report) ? { weather: report.weather, at: report.startsAt } : null,
+    alerts: records.flatMap((record) => validOrNull(alertSchema, record) ?? []),
+    weather: report && { weather: report.weather, at: report.startsAt },
   };
 }

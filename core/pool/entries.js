@@ -1,7 +1,7 @@
 // Lists of pool entries: adding them up, and writing them as compact text.
 
 import { groupBy, sum } from '../lists.js';
-import { entryAt, keyId, slotOf } from './keys.js';
+import { entryAt, slotOf } from './keys.js';
 
 export const totalsOf = (parts) => ({
   rides: sum(parts, (part) => part.rides),
@@ -11,9 +11,9 @@ export const totalsOf = (parts) => ({
 export const entryOf = (key, { rides, fareSumYen }) =>
   entryAt(key.cell, slotOf(key), rides, fareSumYen);
 
-// One entry for each key.
+// Adds up one cell's entries, so that each key has one.
 export const mergeEntries = (entries) =>
-  [...groupBy(entries, keyId).values()].map((same) => entryOf(same[0], totalsOf(same)));
+  [...groupBy(entries, slotOf).values()].map((same) => entryOf(same[0], totalsOf(same)));
 
 // JSON of the form [[cell, [slot, rides, fareSumYen, slot, …]], …].
 export function encodeEntries(entries) {

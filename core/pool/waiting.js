@@ -6,7 +6,7 @@ import { groupBy } from '../lists.js';
 import { totalsOf } from './entries.js';
 import { HOUR_SPANS, coarserKey, finestKey, keyId } from './keys.js';
 
-export const MIN_CONTRIBUTORS = 5;
+const MIN_CONTRIBUTORS = 5;
 export const BUILD_EVERY_HOURS = 3;
 export const READY = 'ready';
 

@@ -13,7 +13,7 @@ import { collectionsOf } from '../collections.js';
 import { joinTallies } from './tallies.js';
 
 // Room for a phone that was offline for a week. Beyond it, the phone sends the rest another day.
-export const MAX_DAILY_SAMPLES = 2 * MAX_BATCH_SAMPLES;
+const MAX_DAILY_SAMPLES = 2 * MAX_BATCH_SAMPLES;
 const REMEMBERED_BATCHES = 60;
 
 const sampleSchema = v.strictObject({
