@@ -48,6 +48,7 @@ function labelToward(place, point) {
 }
 
 export function placeAt(position) {
+  if (!cellOf(position)) return null;
   const point = toPoint(position);
   const place = bestKnown(placesAround(point), point);
   if (!place) return null;

@@ -1,5 +1,5 @@
 // Greater Tokyo as a flat sheet: x metres east and y metres south of Tokyo Station.
-// Across the labelled area its distances are within half a percent of the globe's.
+// Across the labelled area its distances are within 1% of the globe's.
 
 const ORIGIN = { lat: 35.6812, lng: 139.7671 };
 const METRES_PER_LAT = 110_953;
