@@ -2,17 +2,10 @@
 // being opened and saved by Excel, which would round a long number and drop a time's seconds.
 
 import { dateOf, startOfDate, wallClock } from '../../calendar.js';
-import { instantOnDate } from '../../report/typedTimes.js';
 import { plain } from '../../typed.js';
 import { parseDate } from '../dates.js';
-import {
-  Unreadable,
-  parseZonedInstant,
-  readCount,
-  readMetres,
-  readTime,
-  readYen,
-} from '../values.js';
+import { instantOn, parseZonedInstant, readTime } from '../times.js';
+import { Unreadable, readCount, readMetres, readYen } from '../values.js';
 import { codeOfWord } from '../words.js';
 
 // `empty` is the value that an empty cell stands for.
@@ -42,7 +35,7 @@ function readInstant(cell) {
   if (!Number.isNaN(exact)) return exact;
   const { dateText = '', minutes } = readTime(cell);
   const date = parseDate(dateText);
-  return date ? instantOnDate(date, minutes) : new Unreadable('bad_value');
+  return date ? instantOn(date, minutes) : new Unreadable('bad_value');
 }
 
 export const instant = codec(null, writeInstant, readInstant);

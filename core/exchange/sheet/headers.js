@@ -1,7 +1,8 @@
 // Recognises the columns of a driver's own file by the usual Japanese and English words.
 
 import { plain } from '../../typed.js';
-import { Unreadable, readTime } from '../values.js';
+import { readTime } from '../times.js';
+import { Unreadable } from '../values.js';
 
 // Matched against the whole header, in lower case, without spaces, brackets or units. Where two
 // columns mean the same field, the earlier pattern wins.

@@ -3,9 +3,8 @@
 
 import { startOfDate } from '../../calendar.js';
 import { newShift } from '../../records/blanks.js';
-import { instantAfter, instantOnDate } from '../../report/typedTimes.js';
 import { MAX_NAME_LENGTH } from '../../vocabulary.js';
-import { readTime } from '../values.js';
+import { endAfter, instantOn, readTime } from '../times.js';
 
 export const importedId = (...parts) => ['import', ...parts].join('-');
 
@@ -13,8 +12,8 @@ export const importedId = (...parts) => ['import', ...parts].join('-');
 export function readDuty(row, date, departField, returnField) {
   const [depart, back] = [row.read(departField, readTime), row.read(returnField, readTime)];
   if (!depart || !back) return null;
-  const departAt = instantOnDate(date, depart.minutes);
-  return { departAt, returnAt: instantAfter(departAt, back.minutes % (24 * 60)) };
+  const departAt = instantOn(date, depart.minutes);
+  return { departAt, returnAt: endAfter(departAt, back.minutes) };
 }
 
 export const importedShift = (id, date, row, fields) =>

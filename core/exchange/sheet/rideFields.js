@@ -9,7 +9,8 @@ import {
   MAX_NOTE_LENGTH,
   PAYMENTS,
 } from '../../vocabulary.js';
-import { readCount, readMetres, readTime, readYen, splitDateAndClock } from '../values.js';
+import { readTime, splitDateAndClock } from '../times.js';
+import { readCount, readMetres, readYen } from '../values.js';
 import { METHOD_WORDS, PAYMENT_WORDS, WEATHER_WORDS, codeOfWord } from '../words.js';
 import { pickupMark, readPickupFeeYen, readRevenueYen } from './revenue.js';
 

@@ -4,6 +4,7 @@ import { groupBy, sum } from '../../lists.js';
 import { newBreak, newRide } from '../../records/blanks.js';
 import { rideRevenueYen } from '../../shift/shiftLog.js';
 import { mapInSteps } from '../steps.js';
+import { DAY_MINUTES } from '../times.js';
 import { importedId, importedShift, readDuty, refuseRepeats } from './importedShift.js';
 import { readRideRow, startField } from './rideFields.js';
 import { groupIntoShifts } from './rideTimes.js';
@@ -14,6 +15,10 @@ const withIds = (entries, keyOf) =>
   [...groupBy(entries, keyOf)].flatMap(([key, same]) =>
     same.map((entry, n) => ({ ...entry, id: importedId(key, n + 1) })),
   );
+
+// The fare is no part of it: correcting one in the file does not make a second ride.
+const timeKey = ({ ride, date, start }) =>
+  `${ride ? 'ride' : 'break'}-${date}-${start.minutes % DAY_MINUTES}`;
 
 function timedLog([date, entries]) {
   refuseRepeats(
@@ -30,12 +35,7 @@ function timedLog([date, entries]) {
     returnAt: Math.max(lastAt, duty?.returnAt ?? lastAt),
   });
 
-  // The fare is no part of the id: correcting it in the file does not make a second ride.
-  const rowsOf = (kind) =>
-    withIds(
-      entries.filter((entry) => entry[kind]),
-      (entry) => `${entry.date}-${entry.start.minutes % (24 * 60)}`,
-    );
+  const rowsOf = (kind) => entries.filter((entry) => entry[kind]);
   return {
     shift,
     rides: rowsOf('ride').map(({ id, ride, startAt, endAt }) =>
@@ -51,7 +51,7 @@ function timedLog([date, entries]) {
 function untimedLog([date, entries]) {
   const shift = importedShift(importedId('fares', date), date, entries[0].row);
   const at = { shiftId: shift.id, onAt: shift.departAt, offAt: shift.departAt };
-  const rides = withIds(entries, ({ ride }) => `${date}-${rideRevenueYen(ride)}yen`);
+  const rides = withIds(entries, ({ ride }) => `fare-${date}-${rideRevenueYen(ride)}`);
   return { shift, rides: rides.map(({ id, ride }) => newRide({ ...ride, ...at, id })), breaks: [] };
 }
 
@@ -72,7 +72,7 @@ export function* readRideRows(rowEntries, given, progressRange) {
     if (timedDates.has(date)) row.complain('missing_time', startField(row));
   }
   return [
-    ...[...groupIntoShifts(timed)].map(timedLog),
+    ...[...groupIntoShifts(withIds(timed, timeKey))].map(timedLog),
     ...[...groupBy(untimed, (entry) => entry.date)].map(untimedLog),
   ];
 }

@@ -3,9 +3,8 @@
 
 import { DAY_MS, HOUR_MS, dateOf } from '../../calendar.js';
 import { groupBy, sum } from '../../lists.js';
-import { instantAfter, instantOnDate } from '../../report/typedTimes.js';
+import { DAY_MINUTES, endAfter, instantOn } from '../times.js';
 
-const DAY_MINUTES = 24 * 60;
 const LONGEST_PAUSE_HOURS = 6;
 const LONGEST_ROW_MS = 16 * HOUR_MS;
 
@@ -36,11 +35,8 @@ function withInstants(entries) {
     const pastMidnight = from(openingMinutes(clocksOf(ofDate)));
     return ofDate.map((entry) => {
       const { row, start, end } = entry;
-      const startAt = instantOnDate(
-        date,
-        start.dateText ? start.minutes : pastMidnight(start.minutes),
-      );
-      const endAt = end ? instantAfter(startAt, end.minutes % DAY_MINUTES) : startAt;
+      const startAt = instantOn(date, start.dateText ? start.minutes : pastMidnight(start.minutes));
+      const endAt = end ? endAfter(startAt, end.minutes) : startAt;
       if (endAt - startAt > LONGEST_ROW_MS) {
         row.complain('ends_before_start', row.has('off') ? 'off' : 'end');
       }

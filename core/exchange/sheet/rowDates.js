@@ -5,7 +5,8 @@ import { weekdayOf } from '../../calendar.js';
 import { plain } from '../../typed.js';
 import { dateReadings, dateReadingsIn } from '../dates.js';
 import { ImportError } from '../problems.js';
-import { Unreadable, readTime, splitDateAndClock } from '../values.js';
+import { readTime, splitDateAndClock } from '../times.js';
+import { Unreadable } from '../values.js';
 
 const TIME_FIELDS = ['on', 'start', 'depart', 'off'];
 export const DATE_FIELDS = ['date', ...TIME_FIELDS, 'timeOrLength'];
