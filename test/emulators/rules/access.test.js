@@ -36,6 +36,7 @@ const PLACES = [
   { path: 'deletedAccounts/owner', owner: ['get'] },
   closed('poolKeys/owner'),
   closed('poolWaiting/a'),
+  closed('poolLedgers/a'),
   closed('rides/ride'),
   closed('users/owner/trackPoints/a'),
   closed('users/owner/rides/ride/notes/a'),

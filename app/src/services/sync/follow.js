@@ -3,28 +3,26 @@
 import { receive } from './inbox';
 import { advanceRestore } from './restore';
 
-// Handles a watcher's pages strictly in turn, until one says `more` or the signal ends it. After
-// a page that could not be saved none follows, or the cursor would pass over its records.
-function handlePages(watch, signal, handle) {
-  if (signal.aborted) return undefined;
-  let release;
+// Handles a watcher's pages strictly in turn, until one says `more` or sync stops. None follows a
+// page that could not be saved, or the cursor would pass over its records.
+function handlePages(watch, life, handle) {
+  life.throwIfEnded();
   return new Promise((resolve, reject) => {
     let handled = Promise.resolve();
-    const onPage = (page) => {
+    function onPage(page) {
       handled = handled.then(() => handle(page));
-      handled.then(() => page.more && resolve(), reject);
-      if (page.more) release();
-    };
-    const unsubscribe = watch(onPage, (error) => handled.then(() => reject(error), reject));
-    signal.addEventListener('abort', resolve);
-    release = () => {
-      unsubscribe();
-      signal.removeEventListener('abort', resolve);
-    };
-  }).finally(() => release?.());
+      handled.catch(finish);
+      if (page.more) finish();
+    }
+    function finish(error) {
+      for (const release of releases.splice(0)) release();
+      handled.then(() => (error ? reject(error) : resolve()), reject);
+    }
+    const releases = [watch(onPage, finish), life.atEnd(finish)];
+  });
 }
 
-export async function followCollection({ logbook, cloud, signal }, collection, onSaved) {
+export async function followCollection({ logbook, cloud, life }, collection, onSaved) {
   const key = `sync.cursor.${collection}`;
   async function save(page) {
     await logbook.write(async (writer) => {
@@ -34,14 +32,14 @@ export async function followCollection({ logbook, cloud, signal }, collection, o
     });
     onSaved();
   }
-  while (!signal.aborted) {
+  while (!life.ended) {
     const cursor = await logbook.read((reader) => reader.getLocal(key));
-    await handlePages((...to) => cloud.watch(collection, cursor, ...to), signal, save);
+    await handlePages((...to) => cloud.watch(collection, cursor, ...to), life, save);
   }
 }
 
-export const followProfile = ({ logbook, cloud, signal }, { onSaved, onOffline }) =>
-  handlePages(cloud.watchProfile, signal, async ({ offline, records }) => {
+export const followProfile = ({ logbook, cloud, life }, { onSaved, onOffline }) =>
+  handlePages(cloud.watchProfile, life, async ({ offline, records }) => {
     if (offline) return onOffline();
     await logbook.write((writer) => receive(writer, 'profile', records));
     return onSaved();

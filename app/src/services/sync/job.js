@@ -8,7 +8,7 @@ const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
 
 // Returns the function that asks for a run. Work that never ends, such as listening, says that it
 // is well again by calling the function that it is handed.
-export function createJob(work, { signal, onError, onWell }) {
+export function createJob(work, { life, onError, onWell }) {
   let wanted = false;
   let running = false;
   let failures = 0;
@@ -24,22 +24,22 @@ export function createJob(work, { signal, onError, onWell }) {
     if (running) return;
     running = true;
     clearTimeout(timer);
-    while (wanted && !signal.aborted) {
+    while (wanted && !life.ended) {
       wanted = false;
       try {
         await work(well);
         well();
       } catch (error) {
         failures += 1;
-        if (!signal.aborted) await onError(error);
+        if (!life.ended) await onError(error);
       }
     }
     running = false;
-    if (failures > 0 && !signal.aborted) {
+    if (failures > 0 && !life.ended) {
       timer = setTimeout(run, Math.min(FIRST_PAUSE_MS * 2 ** (failures - 1), LONGEST_PAUSE_MS));
     }
   }
 
-  signal.addEventListener('abort', () => clearTimeout(timer));
+  life.atEnd(() => clearTimeout(timer));
   return run;
 }

@@ -7,9 +7,9 @@ import { readProgress } from './status';
 
 const ACKNOWLEDGED_WITHIN_MS = 10 * SECOND_MS;
 
-export function linkLogbook(logbook, status, signal) {
+export function linkLogbook(logbook, status, life) {
   async function access(start) {
-    if (signal.aborted) throw new Error('Sync has stopped.');
+    life.throwIfEnded();
     return start().catch((cause) => {
       throw new StorageError('The logbook could not be used.', { cause });
     });
@@ -25,13 +25,13 @@ export function linkLogbook(logbook, status, signal) {
 }
 
 // Offline, a write neither succeeds nor fails. Only its silence tells.
-export function linkCloud(cloud, status, signal) {
+export function linkCloud(cloud, status, life) {
   let timer;
-  signal.addEventListener('abort', () => clearTimeout(timer));
+  life.atEnd(() => clearTimeout(timer));
   return {
     ...cloud,
     async send(entries) {
-      if (signal.aborted) throw new Error('Sync has stopped.');
+      life.throwIfEnded();
       timer = setTimeout(() => status.setProblem('silence', 'offline'), ACKNOWLEDGED_WITHIN_MS);
       try {
         await cloud.send(entries);

@@ -6,19 +6,22 @@ import equal from 'fast-deep-equal';
 import { readShiftLogs } from '../logbook/shiftLogs';
 import { receive } from './inbox';
 
+// `grounds` names the records that the repairs were concluded from.
 async function findRepairs(reader) {
   const unfinished = await reader.database.getAllAsync(
-    `SELECT collection, id, parentId FROM records INDEXED BY records_unfinished
-     WHERE unfinished = 1 ORDER BY collection, id`,
+    `SELECT collection, id, iif(collection = 'shifts', id, parentId) AS shiftId
+     FROM records INDEXED BY records_unfinished WHERE unfinished = 1 ORDER BY collection, id`,
   );
-  const rows = unfinished.filter(({ collection }) => collection !== 'shifts');
-  const wanted = unfinished.map((row) => (rows.includes(row) ? row.parentId : row.id));
+  const wanted = unfinished.map((row) => row.shiftId);
   // Rides whose shift has not arrived yet are left alone.
-  const shifts = await reader.stored('shifts', wanted);
-  const shiftIds = shifts.map((shift) => shift.id);
+  const shiftIds = (await reader.stored('shifts', wanted)).map((shift) => shift.id);
+  const rows = unfinished.filter((row) => row.collection !== 'shifts');
   return {
     repairs: endRivals(await readShiftLogs(reader, shiftIds), reader.deviceId),
-    grounds: [...rows, ...shifts.map((shift) => ({ ...shift, collection: 'shifts' }))],
+    grounds: [
+      ...shiftIds.map((id) => ['shifts', id]),
+      ...rows.map((row) => [row.collection, row.id]),
+    ],
   };
 }
 
@@ -29,10 +32,10 @@ export async function repairShifts({ logbook, cloud }) {
     if (Object.values(repairs).flat().length === 0) return;
 
     const copies = await Promise.all(
-      grounds.map(({ collection, id }) => cloud.fetchOne(collection, id)),
+      grounds.map(([collection, id]) => cloud.fetchOne(collection, id)),
     );
     await logbook.write(async (writer) => {
-      for (const [n, { collection }] of grounds.entries()) {
+      for (const [n, [collection]] of grounds.entries()) {
         await receive(writer, collection, copies[n]);
       }
       if (!equal(await findRepairs(writer), found)) return;

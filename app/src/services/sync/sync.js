@@ -4,6 +4,7 @@
 import { followCollection, followProfile } from './follow';
 import { receiveSetAside } from './inbox';
 import { createJob } from './job';
+import { createLifetime } from './lifetime';
 import { linkCloud, linkLogbook } from './link';
 import { requeueFailed, sendPending } from './outbox';
 import { diagnose } from './problems';
@@ -13,21 +14,20 @@ import { createStatus } from './status';
 
 // `onStatus` is also called after each acknowledgement, which the logbook's listeners do not hear.
 export function startSync({ onStatus, ...given }) {
-  const life = new AbortController();
-  const { signal } = life;
-  const status = createStatus((current) => signal.aborted || onStatus(current));
-  const logbook = linkLogbook(given.logbook, status, signal);
-  const cloud = linkCloud(given.cloud, status, signal);
-  const link = { logbook, cloud, signal };
+  const life = createLifetime();
+  const status = createStatus((current) => life.ended || onStatus(current));
+  const logbook = linkLogbook(given.logbook, status, life);
+  const cloud = linkCloud(given.cloud, status, life);
+  const link = { logbook, cloud, life };
 
   const job = (name, work) =>
     createJob(work, {
-      signal,
+      life,
       onWell: () => status.setProblem(name, null),
       async onError(error) {
         const problem = await diagnose(error, cloud);
         status.setProblem(name, problem);
-        if (problem === 'account_deleted') stop();
+        if (problem === 'account_deleted') life.end();
       },
     });
 
@@ -77,13 +77,7 @@ export function startSync({ onStatus, ...given }) {
     runAll();
   });
 
-  const unsubscribe = given.logbook.subscribe(send);
-
-  function stop() {
-    unsubscribe();
-    life.abort();
-  }
-
+  life.atEnd(given.logbook.subscribe(send));
   runAll();
-  return { stop, retry };
+  return { stop: life.end, retry };
 }
