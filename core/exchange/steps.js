@@ -1,7 +1,7 @@
 // Long jobs are generators that yield how far they are, from 0 to 1, so that the caller can let
 // the screen redraw between two steps.
 
-const ITEMS_PER_STEP = 200;
+const ITEMS_PER_STEP = 50;
 
 export function* mapInSteps(items, convert, [from, to] = [0, 1]) {
   const results = [];

@@ -13,10 +13,14 @@ export function readTable(bytes) {
   const [preamble, declared] = PREAMBLE.exec(decoded);
   const text = decoded.slice(preamble.length);
 
-  // Empty lines would mislead the guess.
-  const delimiter =
-    declared ?? Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter;
-  const { data, errors } = Papa.parse(text, { delimiter });
+  // Empty lines would mislead the library's guess of the separator.
+  const { meta } = Papa.parse(text, { delimiter: declared, preview: 1, skipEmptyLines: 'greedy' });
+  // Split at LF, because a file that two programs wrote to has both LF and CRLF.
+  const { data, errors } = Papa.parse(text, {
+    delimiter: meta.delimiter,
+    newline: meta.linebreak.at(-1),
+  });
+  for (const cells of data) cells.push(cells.pop().replace(/\r$/, ''));
 
   // A quotation mark that is not closed where it should be swallows the rows after it.
   refuseIfAny(errors.slice(0, 1).map(({ row }) => ({ code: 'broken_quotes', row: row + 1 })));

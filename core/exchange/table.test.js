@@ -10,6 +10,8 @@ test.each([
   ['UTF-8 with a byte order mark', Buffer.from(`\uFEFF${joined(',')}`)],
   ['Shift_JIS', shiftJis(joined(','))],
   ["Excel's Unicode text", Buffer.from(`\uFEFF${joined('\t')}`, 'utf16le')],
+  ['mixed line ends', Buffer.from(joined('\t').replace('\r', '').replace('"71,300"', '71,300'))],
+  ["an old Mac's line ends", Buffer.from(joined(',', '\r'))],
   ['semicolons', Buffer.from(joined(';'))],
   ['a declared separator', Buffer.from(`sep=~\r\n${joined('~')}`)],
 ])('reads %s, and keeps empty rows', (_, bytes) => {

@@ -11,8 +11,8 @@ export const instantOn = (date, minutes) => startOfDate(date) + minutes * MINUTE
 
 // The first time, from `start` on, that the clock shows these minutes.
 export function endAfter(start, minutes) {
-  const sameDay = instantOn(dateOf(start), minutes % DAY_MINUTES);
-  return sameDay < start ? sameDay + DAY_MS : sameDay;
+  const sinceThatClock = (start - instantOn('1970-01-01', minutes)) % DAY_MS;
+  return start + ((DAY_MS - sinceThatClock) % DAY_MS);
 }
 
 const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-]\d\d:?\d\d)$/;

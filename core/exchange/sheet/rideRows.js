@@ -1,6 +1,6 @@
 // A file with a row per ride: the rides and breaks of each working day become one shift.
 
-import { groupBy, sum } from '../../lists.js';
+import { groupBy } from '../../lists.js';
 import { newBreak, newRide } from '../../records/blanks.js';
 import { rideRevenueYen } from '../../shift/shiftLog.js';
 import { mapInSteps } from '../steps.js';
@@ -55,24 +55,26 @@ function untimedLog([date, entries]) {
   return { shift, rides: rides.map(({ id, ride }) => newRide({ ...ride, ...at, id })), breaks: [] };
 }
 
-export function* readRideRows(rowEntries, given, progressRange) {
+export function* readRideRows(rowEntries, given, [from, to]) {
   const read = (entry) => ({ ...entry, ...readRideRow(entry.row) });
-  const all = yield* mapInSteps(rowEntries, read, progressRange);
+  const halfway = (from + to) / 2;
+  const all = yield* mapInSteps(rowEntries, read, [from, halfway]);
   const entries = settleDates(
     all.filter(({ ride, rest }) => ride ?? rest),
     given,
   );
 
   // Spreadsheets attach 0:00 to dates that never had a time.
-  const clockKnown = sum(entries, (entry) => entry.start?.minutes ?? 0) > 0;
+  const clockKnown = entries.some((entry) => entry.start?.minutes > 0);
   const timed = entries.filter((entry) => clockKnown && entry.start);
   const untimed = entries.filter((entry) => entry.ride && !(clockKnown && entry.start));
   const timedDates = new Set(timed.map((entry) => entry.date));
   for (const { row, date } of untimed) {
     if (timedDates.has(date)) row.complain('missing_time', startField(row));
   }
+  const shifts = [...groupIntoShifts(withIds(timed, timeKey))];
   return [
-    ...[...groupIntoShifts(withIds(timed, timeKey))].map(timedLog),
+    ...(yield* mapInSteps(shifts, timedLog, [halfway, to])),
     ...[...groupBy(untimed, (entry) => entry.date)].map(untimedLog),
   ];
 }
