@@ -4,10 +4,11 @@ import { invalidField } from '@andon/core/records/validation';
 import { isLive, isRepair, stampEdit, tombstone } from '@andon/core/records/versions';
 
 const UPSERT = `
+  WITH given AS MATERIALIZED (SELECT value FROM json_each(?))
   INSERT OR REPLACE INTO records
     (collection, syncState, savedAt, id, parentId, at, active, unfinished, body)
   SELECT ?, ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5
-  FROM json_each(?)`;
+  FROM given`;
 
 const MARK = `
   UPDATE records SET syncState = ? WHERE rowid IN (
@@ -43,7 +44,7 @@ export function createWriter(reader, now) {
   async function store(collection, edits, syncState) {
     if (edits.length === 0) return;
     const rows = JSON.stringify(edits.map(({ after }) => toRow(collection, after)));
-    await database.runAsync(UPSERT, [collection, syncState, now, rows]);
+    await database.runAsync(UPSERT, [rows, collection, syncState, now]);
     for (const { before, after } of edits) {
       changes.push({
         collection,

@@ -3,7 +3,8 @@
 import { receive } from './inbox';
 import { isRefusal } from './problems';
 
-const BATCH_SIZE = 400;
+// Holds the largest Split: 100 shifts and their 100 reports.
+const BATCH_SIZE = 200;
 
 // SQLite uses the partial index only when the query repeats its condition.
 const UNSENT_AS = "syncState != 'synced' AND syncState =";

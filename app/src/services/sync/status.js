@@ -9,18 +9,17 @@ export const readProgress = async (reader) => ({
   restore: await readRestore(reader),
   unreadable: await countUnreadable(reader),
   failed: (await countUnsent(reader)).failed,
-  setUp: (await reader.get('profile', 'createdAt')) !== null,
 });
 
 export function createStatus(onStatus) {
-  const facts = { restore: null, unreadable: 0, failed: 0, setUp: false, profileSeen: false };
+  const facts = { restore: null, unreadable: 0, failed: 0, profileSeen: false };
   const problems = new Map();
 
   function update(news) {
     const { restore, unreadable, failed, setUp, profileSeen } = Object.assign(facts, news);
     onStatus({
-      // That there was no profile at an earlier launch does not show that there is none now.
-      profileKnown: restore !== null && (profileSeen || setUp),
+      // What an earlier launch saw does not count: another phone may have changed it since.
+      profileKnown: restore !== null && profileSeen,
       restore: restore?.waiting.length ? { done: restore.done, total: restore.total } : null,
       unreadable,
       problem: worstOf([...problems.values(), failed > 0 ? 'refused' : null]),

@@ -8,7 +8,7 @@ import { createLifetime } from './lifetime';
 import { linkCloud, linkLogbook } from './link';
 import { requeueFailed, sendPending } from './outbox';
 import { diagnose } from './problems';
-import { repairShifts } from './repairs';
+import { REPAIRABLE, repairShifts } from './repairs';
 import { COLLECTIONS, beginRestore } from './restore';
 import { createStatus } from './status';
 
@@ -46,7 +46,7 @@ export function startSync({ onStatus, ...given }) {
     job(collection, (well) =>
       followCollection(link, collection, () => {
         well();
-        repair();
+        if (REPAIRABLE.includes(collection)) repair();
       }),
     ),
   );
