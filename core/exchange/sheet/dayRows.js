@@ -18,7 +18,7 @@ function readDay(entry) {
   if (!lumpRevenueYen && !lumpRides) return null;
 
   if (lumpRevenueYen === null) return row.complain('missing_amount');
-  if (!entry.isOwn && row.has('date')) return row.complain('missing_value', 'date');
+  if (!entry.isOwn && row.has('date')) return row.complain('missing_date');
   row.checkRevenue(lumpRevenueYen, MAX_DAY_YEN);
   const distanceM = row.readUpTo('km', readMetres, MAX_DISTANCE_M) ?? 0;
   const note = row.textUpTo('note', MAX_NOTE_LENGTH);
@@ -27,7 +27,8 @@ function readDay(entry) {
 
 function logsOfDate([date, days]) {
   refuseRepeats(days, ({ totals }) => `${totals.lumpRevenueYen} ${totals.lumpRides}`);
-  return days.map(({ row, totals }, n) => {
+  return days.map(({ row, totals, isOwn }, n) => {
+    if (n > 0 && !isOwn) row.complain('missing_date');
     const fields = row.has('depart') ? ['depart', 'return'] : ['start', 'end'];
     const duty = readDuty(row, date, ...fields);
     const shift = importedShift(importedId('day', date, n + 1), date, row, { ...totals, ...duty });

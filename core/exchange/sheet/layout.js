@@ -5,7 +5,8 @@ import { ImportError } from '../problems.js';
 import { mapInSteps } from '../steps.js';
 import { matchColumns } from './headers.js';
 import { REVENUE_FIELDS } from './revenue.js';
-import { DATE_FIELDS, looksDated } from './rowDates.js';
+import { startField } from './rideFields.js';
+import { DATE_FIELDS, looksDated, spellsDate } from './rowDates.js';
 import { SheetRow } from './SheetRow.js';
 import { periodOfTitle } from './titles.js';
 
@@ -28,15 +29,26 @@ function joinHeaderRows(upper, lower) {
   });
 }
 
+function readHeader(names, rowsBelow) {
+  const columns = matchColumns(names, rowsBelow);
+  // The dates often stand under a word of the driver's own, or under none.
+  const taken = Object.values(columns);
+  if (taken.length > 0 && !('date' in columns)) {
+    const at = (rowsBelow[0] ?? []).findIndex((cell, n) => !taken.includes(n) && spellsDate(cell));
+    if (at >= 0) columns.date = at;
+  }
+  return { names, columns, used: new Set() };
+}
+
 function headerAt(table, index) {
   const [upper, lower = [], ...rest] = table.slice(index, index + SAMPLE_ROWS);
-  const read = (names, below) => ({ names, columns: matchColumns(names, below), used: new Set() });
-  const single = read(upper, [lower, ...rest]);
+  const single = readHeader(upper, [lower, ...rest]);
   const continues = upper.some(Boolean) && lower.some(Boolean) && !lower.some(hasDigit);
-  const double = continues ? read(joinHeaderRows(upper, lower), rest) : single;
+  const double = continues ? readHeader(joinHeaderRows(upper, lower), rest) : single;
   const header =
     fieldCount(single) > 1 && fieldCount(double) > fieldCount(single) ? double : single;
-  return hasAny(header, REVENUE_FIELDS) && fieldCount(header) > 1 ? header : null;
+  const isMonthly = 'month' in header.columns && !hasAny(header, DATE_FIELDS);
+  return hasAny(header, REVENUE_FIELDS) && fieldCount(header) > 1 && !isMonthly ? header : null;
 }
 
 // A summary above the table has no date or time in its header, so one that has is preferred.
@@ -74,7 +86,7 @@ function isLabelledTotal({ cells, header: { columns } }) {
 function createTotalSpotter(isDated) {
   let [count, allYen, sinceTotalYen, underTotal] = [0, 0, 0, false];
   return (row, yen) => {
-    const hasDate = DATE_FIELDS.some((field) => hasDigit(row.peek(field)));
+    const hasDate = ['date', 'depart', startField(row)].some((field) => hasDigit(row.peek(field)));
     const isSum = count > 1 && (yen === allYen || yen === sinceTotalYen);
     const isFoot = underTotal && isDated && !hasDigit(row.cells.find(Boolean));
     const isRide = hasDigit(row.peek('on')) && hasDigit(row.peek('off'));

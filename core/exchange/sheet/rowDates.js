@@ -2,7 +2,7 @@
 // order of day and month) is settled by the rest of the file or by the driver, never by a guess.
 
 import { weekdayOf } from '../../calendar.js';
-import { plain } from '../../typed.js';
+import { parseAmount, plain } from '../../typed.js';
 import { dateReadings, dateReadingsIn } from '../dates.js';
 import { ImportError } from '../problems.js';
 import { readTime, splitDateAndClock } from '../times.js';
@@ -20,16 +20,15 @@ const WEEKDAYS = ['日|sun', '月|mon', '火|tue', '水|wed', '木|thu', '金|fr
 
 const lacksYear = (text) => dateReadingsIn(A_LEAP_YEAR, text).some(Boolean);
 const withoutClock = (text) => splitDateAndClock(text)?.[0] ?? plain(text);
+const isDate = (text) => dateReadings(text).some(Boolean) || lacksYear(text);
+
+// A date that could not be taken for a number, as 46027 or 1.5 could.
+export const spellsDate = (text) => Number.isNaN(parseAmount(text)) && isDate(withoutClock(text));
 
 export function looksDated(row) {
   const text = withoutClock(row.peek('date'));
   const isTime = (field) => !(readTime(row.peek(field)) instanceof Unreadable);
-  return (
-    DATE_FIELDS.some(isTime) ||
-    DAY_ALONE.test(text) ||
-    dateReadings(text).some(Boolean) ||
-    lacksYear(text)
-  );
+  return DATE_FIELDS.some(isTime) || DAY_ALONE.test(text) || isDate(text);
 }
 
 // Each row with the text of its date: { row, field, text, isOwn }. A row with none takes that of
