@@ -21,7 +21,8 @@ function withHeat(rows, field, sign = 1) {
   const starts = LEVEL_STARTS.map((share) => scale[Math.ceil(share * (scale.length - 1))]);
   const heat = new Map();
   for (const row of rows) {
-    const level = starts.findLastIndex((start) => sign * row[field] >= sign * start) + 1;
+    let level = 0;
+    while (level < starts.length && sign * row[field] >= sign * starts[level]) level += 1;
     row.level = row.thin && solid.length > 0 ? Math.min(level, MIDDLE_LEVEL) : level;
     if (!heat.has(row.cell)) heat.set(row.cell, { cell: row.cell, level: row.level });
   }

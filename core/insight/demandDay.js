@@ -13,7 +13,15 @@ const isHolidayAt = (instant) => Boolean(japaneseHolidays.isHolidayAt(new Date(i
 
 export const isPublicHoliday = (date) => isHolidayAt(noonOf(date));
 
-export function demandWeekday(date) {
+function workOut(date) {
   if (isPublicHoliday(date)) return SUNDAY;
   return isHolidayAt(noonOf(date) + DAY_MS) ? FRIDAY : weekdayOf(date);
+}
+
+// Every ride of a shift asks about the same date.
+const weekdayByDate = new Map();
+
+export function demandWeekday(date) {
+  if (!weekdayByDate.has(date)) weekdayByDate.set(date, workOut(date));
+  return weekdayByDate.get(date);
 }

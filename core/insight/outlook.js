@@ -9,12 +9,14 @@ const TOKYO_TRUST_RIDES = 2;
 // A cell's mean is half trusted at this many rides. One driver's rides need more than the pool's:
 // they bring the luck of the wait as well as of the fare, and are not five drivers' experience.
 const POOLED_TRUST_RIDES = 5;
-const OWN_TRUST_RIDES = 20;
+const OWN_TRUST_RIDES = 30;
 
-// With fewer rides than this around the hour, a cell may be dead at this time of day.
+// Fewer rides than this are luck.
 export const ENOUGH_RIDES = 3;
 // A cell is half busy at this share of a typical cell's pickups.
 const HALF_BUSY_SHARE = 0.3;
+// Fares that turn up this rarely make the wait half as long again.
+const RARE_FARES = 0.005;
 // 20 km/h as the crow flies.
 const DRIVE_M_PER_MIN = 333;
 // How far a vacant cab gets, on average, before it takes a fare.
@@ -72,25 +74,29 @@ export function outlookFor({ pace, usualFareYen, meanFareYen, typicalRides, pool
     const pooledRides = pooled?.bandRides ?? 0;
     const ownRides = own?.bandRides ?? 0;
     const busyness = pooledRides && pooledRides / (pooledRides + HALF_BUSY_SHARE * typicalRides);
+    // From 0 to 1: how surely a fare turns up here around this hour.
+    const turnsUp = Math.max(busyness, ownRides / (ownRides + OWN_TRUST_RIDES));
     const fareYen = pooled
-      ? pullToward(usualFareYen, POOLED_TRUST_RIDES, pooled.fareYen, pooled.rides)
+      ? pullToward(usualFareYen, POOLED_TRUST_RIDES, pooled.totals.fareYen, pooled.totals.rides)
       : usualFareYen;
 
     // Where long fares are plentiful every driver knows it, and they queue: Haneda, the big hotels.
     const queue = busyness * Math.max(0, fareYen / meanFareYen - 1);
-    const lull = Math.max(0, 1 - (pooledRides + ownRides) / ENOUGH_RIDES);
+    const lull = Math.max(
+      1 - (pooledRides + ownRides) / ENOUGH_RIDES,
+      RARE_FARES / (RARE_FARES + turnsUp),
+    );
     const estimate = estimatedLeg(pace, fareYen, 1 + queue + lull);
 
     let rate = yenPerHourOf(estimate, distanceM);
     if (own) {
-      const ownRate = yenPerHourOf(pullLegToward(estimate, OWN_TRUST_RIDES, own), distanceM);
+      const ownRate = yenPerHourOf(pullLegToward(estimate, OWN_TRUST_RIDES, own.totals), distanceM);
       rate = pooled ? poolWeight * rate + (1 - poolWeight) * ownRate : ownRate;
     }
 
     // A cell's edge is earned only if the next fare does come from it: fares must turn up there,
     // and the cab must arrive without being hailed on the way.
     if (rate <= goodRate) return rate;
-    const turnsUp = Math.max(busyness, ownRides / (ownRides + OWN_TRUST_RIDES));
     return goodRate + (rate - goodRate) * turnsUp * Math.exp(-distanceM / VACANT_RUN_M);
   };
 }

@@ -53,11 +53,7 @@ function gapRows(legs) {
 }
 
 export const ownFigures = (legs) => ({
-  places: (methods) =>
-    byMethodAndCell(
-      legs.filter((leg) => leg.cell !== null),
-      methods,
-    ).map(placeRow),
+  places: (methods) => byMethodAndCell(legs, methods).map(placeRow),
   hours: () => hourRows(legs),
   gaps: () => gapRows(legs),
 });

@@ -18,7 +18,7 @@ function placeRows(entries, methods) {
     poolWeight: 1,
   });
   return places.map(({ rides, fareSumYen }, n) => {
-    const pooled = { rides, bandRides: rides, fareYen: fareSumYen };
+    const pooled = { totals: { rides, fareYen: fareSumYen }, bandRides: rides };
     return {
       cell: groups[n][0].cell,
       method: groups[n][0].method,

@@ -1,17 +1,14 @@
 // Why a cell is suggested: the plain count and mean fare of the past rides that are most like now.
 
 import { groupBy, sum } from '../lists.js';
-import { shareInBand } from './evidence.js';
 import { ENOUGH_RIDES } from './outlook.js';
 import { ridesIn } from './totals.js';
 
 const faresIn = (entries) => sum(entries, (entry) => entry.fareSumYen);
 
 // Stricter than the score: a reason claims only what is known of its rides.
-function narrowestMatch(entries, { weekday, hour, weather }) {
-  const sameHour = entries.filter(
-    (entry) => entry.hourSpan < 24 && shareInBand(entry, hour) >= 0.5,
-  );
+function narrowestMatch(entries, { weekday, weather, shareInBand }) {
+  const sameHour = entries.filter((entry) => shareInBand(entry) >= 0.5);
   const sameWeekday = sameHour.filter((entry) => entry.weekday === weekday);
   const sameWeather = sameWeekday.filter((entry) => weather !== null && entry.weather === weather);
   const enough = Math.min(ENOUGH_RIDES, ridesIn(entries));

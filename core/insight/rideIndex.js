@@ -4,22 +4,17 @@
 import { groupBy } from '../lists.js';
 import { cellCentre } from '../places/cells.js';
 import { totalsOf } from '../pool/entries.js';
-import { HOUR_SPANS } from '../pool/keys.js';
 import { meanFareOf, paceOf, pullToward } from './outlook.js';
-import { eachHour, ridesIn, totalsByHour, typicalRidesIn } from './totals.js';
+import { eachSpan, ridesIn, totalsByHour, typicalRidesIn } from './totals.js';
 
 // An hour's mean fare is half trusted at this many rides.
 const HOUR_TRUST_RIDES = 20;
 
-// The mean fare of each span of hours that an entry can cover: usualFares[hourSpan][hourFrom].
-function usualFaresOf(hours, meanFareYen) {
-  const usualOver = (hourSpan) =>
-    eachHour((hourFrom) => {
-      const { rides, fareSumYen } = totalsOf(hours.slice(hourFrom, hourFrom + hourSpan));
-      return pullToward(meanFareYen, HOUR_TRUST_RIDES, fareSumYen, rides);
-    });
-  return Object.fromEntries(HOUR_SPANS.map((hourSpan) => [hourSpan, usualOver(hourSpan)]));
-}
+const usualFaresOf = (hours, meanFareYen) =>
+  eachSpan((from, span) => {
+    const { rides, fareSumYen } = totalsOf(hours.slice(from, from + span));
+    return pullToward(meanFareYen, HOUR_TRUST_RIDES, fareSumYen, rides);
+  });
 
 function indexEntries(entries) {
   const hours = totalsByHour(entries);

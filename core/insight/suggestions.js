@@ -1,11 +1,9 @@
 // The three cells in which the next hour should earn most, from own records and the pool.
 
-import { hourOf } from '../calendar.js';
 import { sum } from '../lists.js';
 import { metresBetween } from '../track/geometry.js';
 import { METHODS } from '../vocabulary.js';
-import { demandWeekday } from './demandDay.js';
-import { bandAround, weighEvidence } from './evidence.js';
+import { bandAround, momentOf, weighEvidence } from './evidence.js';
 import { outlookFor } from './outlook.js';
 import { reasonFrom } from './reason.js';
 import { NO_POOL, indexLegs, indexPool } from './rideIndex.js';
@@ -95,10 +93,8 @@ export function suggest({ legs, pool, now, date, weather, position, allows }) {
   const ownIndex = indexLegs(legs);
   const poolIndex = indexPool(pool ?? NO_POOL);
   const indexes = [ownIndex, poolIndex];
-  const weekday = demandWeekday(date);
-  const hour = hourOf(now);
-  const moment = { weekday, hour, weather, key: `${weekday} ${hour} ${weather}` };
-  const expectedYenPerHour = outlookAt(hour, ownIndex, poolIndex);
+  const moment = momentOf({ now, date, weather });
+  const expectedYenPerHour = outlookAt(moment.hour, ownIndex, poolIndex);
 
   function rate(cells) {
     const rated = [];

@@ -1,8 +1,8 @@
 // Ways to add up and group rides that analysis and suggestions share. A part is anything that has
 // `rides`: a leg, a pool entry, or a total of either.
 
-import { groupBy, sum } from '../lists.js';
-import { totalsOf } from '../pool/entries.js';
+import { sum } from '../lists.js';
+import { HOUR_SPANS } from '../pool/keys.js';
 
 export const ridesIn = (parts) => sum(parts, (part) => part.rides);
 
@@ -12,24 +12,39 @@ export const typicalRidesIn = (parts) =>
 
 export const eachHour = (valueAt) => Array.from({ length: 24 }, (_, hour) => valueAt(hour));
 
+// A value for each span of hours that a pool entry can cover, read as table[hourSpan][hourFrom].
+export const eachSpan = (valueOver) =>
+  Object.fromEntries(HOUR_SPANS.map((span) => [span, eachHour((from) => valueOver(from, span))]));
+
 // An entry that spans several hours is spread evenly over them.
 export function totalsByHour(entries) {
+  const spans = [];
+  entries.forEach(({ hourFrom, hourSpan, rides, fareSumYen }) => {
+    const span = (spans[hourSpan * 24 + hourFrom] ??= { hourFrom, hourSpan, rides: 0, yen: 0 });
+    span.rides += rides;
+    span.yen += fareSumYen;
+  });
   const hours = eachHour(() => ({ rides: 0, fareSumYen: 0 }));
-  for (const same of groupBy(entries, (entry) => entry.hourSpan * 24 + entry.hourFrom).values()) {
-    const { hourFrom, hourSpan } = same[0];
-    const { rides, fareSumYen } = totalsOf(same);
+  spans.forEach(({ hourFrom, hourSpan, rides, yen }) => {
     for (const hour of hours.slice(hourFrom, hourFrom + hourSpan)) {
       hour.rides += rides / hourSpan;
-      hour.fareSumYen += fareSumYen / hourSpan;
+      hour.fareSumYen += yen / hourSpan;
     }
-  }
+  });
   return hours;
 }
 
 // One list for each cell and each of `methods`.
 export function byMethodAndCell(parts, methods) {
-  const byMethod = groupBy(parts, (part) => part.method);
-  return methods.flatMap((method) => [
-    ...groupBy(byMethod.get(method) ?? [], (part) => part.cell).values(),
-  ]);
+  const groups = [];
+  const cellsByMethod = new Map(methods.map((method) => [method, new Map()]));
+  parts.forEach((part) => {
+    const cells = cellsByMethod.get(part.method);
+    if (!cells || part.cell === null) return;
+    const group = cells.get(part.cell) ?? [];
+    if (group.push(part) > 1) return;
+    cells.set(part.cell, group);
+    groups.push(group);
+  });
+  return groups;
 }
