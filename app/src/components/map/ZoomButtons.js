@@ -2,7 +2,8 @@
 
 import { StyleSheet, View } from 'react-native';
 import { IconButton, useTheme } from 'react-native-paper';
-import { radius, size, spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
+import { ZOOM_BUTTON } from './viewport';
 
 export default function ZoomButtons({ labels, onZoom }) {
   const { colors } = useTheme();
@@ -28,5 +29,5 @@ export default function ZoomButtons({ labels, onZoom }) {
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: spacing.sm },
-  button: { width: size.target, height: size.target, margin: 0, borderRadius: radius.control },
+  button: { width: ZOOM_BUTTON, height: ZOOM_BUTTON, margin: 0, borderRadius: radius.control },
 });

@@ -14,7 +14,9 @@ const CENTRAL_TOKYO = { left: -9000, top: -6000, right: 4000, bottom: 7000 };
 // Room for half a pin at each edge.
 const MARGIN = 22;
 
-export const ZOOM_COLUMN = size.target + spacing.sm;
+// A full-sized target inside a one-point border.
+export const ZOOM_BUTTON = size.target + 2;
+export const ZOOM_COLUMN = ZOOM_BUTTON + spacing.sm;
 
 export function cellBox(cell) {
   const { south, west, north, east } = cellBounds(cell);
