@@ -2,19 +2,20 @@
 
 import { METHODS } from '../vocabulary.js';
 import { countRides } from './legs.js';
-import { ENOUGH_RIDES } from './outlook.js';
 import { ownFigures } from './ownFigures.js';
 import { pooledFigures } from './pooledFigures.js';
 import { ridesIn } from './totals.js';
 
-export const MIN_OWN_RIDES = 10;
+const MIN_OWN_RIDES = 10;
+const MIN_SAMPLES = 3;
 
 const WAITING_METHODS = METHODS.filter((method) => method !== 'cruise');
 const LEVEL_STARTS = [0.2, 0.4, 0.6, 0.8];
 const MIDDLE_LEVEL = 2;
 
 // Each level holds a fifth of the rows, so that one airport does not leave the whole city pale.
-// Thin rows neither set the scale nor outshine the rest. `rows` are best first.
+// Thin rows neither set the scale nor outshine the rest. `rows` are best first, and `sign` is −1
+// where less is better.
 function withHeat(rows, field, sign = 1) {
   const solid = rows.filter((row) => !row.thin);
   const scale = (solid.length > 0 ? solid : rows).map((row) => row[field]).reverse();
@@ -31,14 +32,15 @@ function withHeat(rows, field, sign = 1) {
 }
 
 function rankByPay(rows) {
-  for (const row of rows) row.thin = row.rides < ENOUGH_RIDES;
+  for (const row of rows) row.thin = row.rides < MIN_SAMPLES;
   rows.sort((a, b) => a.thin - b.thin || b.yenPerHour - a.yenPerHour || b.rides - a.rides);
   return withHeat(rows, 'yenPerHour');
 }
 
+// The pool has no gaps, so its cells all tie and are ranked by their rides.
 function rankByGap(rows, source) {
   const ranked = rows
-    .filter((row) => row.rides >= ENOUGH_RIDES)
+    .filter((row) => row.rides >= MIN_SAMPLES)
     .sort((a, b) => a.medianGapMin - b.medianGapMin || b.rides - a.rides);
   return source === 'own' ? withHeat(ranked, 'medianGapMin', -1) : withHeat(ranked, 'rides');
 }

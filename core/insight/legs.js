@@ -43,7 +43,7 @@ function occupiedHours(from, ride) {
   return parts.map((part) => ({ ...part, revenueYen: part.minutes * yenPerMinute }));
 }
 
-// `since` is the press before the ride: { at, dropOffCell }, with no time where nobody recorded it.
+// `since` is the press before the ride: { at, dropOffCell }. `at` is null if nobody recorded it.
 function rideLeg({ shift, breaks }, ride, since) {
   // Filed as the pool files it, so that own and pooled rides are compared like with like.
   const { cell, hourBand, weekday, weather, method, fareYen } = poolSampleOf(ride, shift);

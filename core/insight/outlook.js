@@ -7,7 +7,7 @@ export const TOKYO_LEG = { fareYen: 3000, pickupFeeYen: 0, vacantMin: 20, rideMi
 const TOKYO_TRUST_RIDES = 2;
 
 // A cell's mean is half trusted at this many rides. One driver's rides need more than the pool's:
-// they bring the luck of the wait as well as of the fare, and are not five drivers' experience.
+// they bring the luck of the wait as well as that of the fare.
 const POOLED_TRUST_RIDES = 5;
 const OWN_TRUST_RIDES = 30;
 

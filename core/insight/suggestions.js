@@ -23,6 +23,7 @@ const ANY_METHOD = [...METHODS, null];
 // 1 − min(ownRides / 200, 0.8), arranged so that floating point gives exactly 0.2.
 export const poolWeight = (ownRides) => Math.max(1 - ownRides / 200, 0.2);
 
+// This and busiestCells return [cell, distanceM] pairs.
 function cellsWithin(indexes, position, reachM) {
   const degrees = reachM / SHORTEST_DEGREE_M;
   const distances = new Map();
@@ -96,8 +97,8 @@ export function suggest({ legs, pool, now, date, weather, position, allows }) {
   const moment = momentOf({ now, date, weather });
   const expectedYenPerHour = outlookAt(moment.hour, ownIndex, poolIndex);
 
-  function rate(cells) {
-    const rated = [];
+  function scoreAllowed(cells) {
+    const scored = [];
     for (const [cell, distanceM] of cells) {
       const methods = ANY_METHOD.filter((method) => allows(cell, method));
       if (methods.length === 0) continue;
@@ -105,17 +106,18 @@ export function suggest({ legs, pool, now, date, weather, position, allows }) {
       const pooled = evidenceIn(poolIndex, cell, methods, moment);
       if (!own && !pooled) continue;
       const score = expectedYenPerHour(pooled, own, distanceM);
-      rated.push({ cell, distanceM, methods, own, pooled, score });
+      scored.push({ cell, distanceM, methods, own, pooled, score });
     }
-    return rated;
+    return scored;
   }
 
-  let rated = rate(
+  let scored = scoreAllowed(
     position ? cellsWithin(indexes, position, REACH_M) : busiestCells(indexes, allows),
   );
-  if (position && rated.length === 0) rated = rate(cellsWithin(indexes, position, LONG_REACH_M));
+  if (position && scored.length === 0)
+    scored = scoreAllowed(cellsWithin(indexes, position, LONG_REACH_M));
 
-  return rated
+  return scored
     .sort((a, b) => b.score - a.score)
     .slice(0, SUGGESTED_CELLS)
     .map((best) => ({
