@@ -47,7 +47,9 @@ export default [
   {
     files: ['app/**', 'dev/**'],
     plugins: { react, 'react-hooks': reactHooks },
-    languageOptions: { globals: { ...globals['shared-node-browser'], process: 'readonly' } },
+    languageOptions: {
+      globals: { ...globals['shared-node-browser'], ...globals.commonjs, process: 'readonly' },
+    },
     rules: {
       'react/jsx-key': 'error',
       'react/jsx-no-undef': 'error',

@@ -1,6 +1,6 @@
 // Figures that read the same in every language.
 
-import { MINUTE_MS } from './calendar.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from './calendar.js';
 
 const grouped = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 
@@ -10,8 +10,13 @@ export const formatYen = (yen) => `${Math.round(yen) < 0 ? '−' : ''}¥${format
 
 export const formatKm = (metres) => `${(metres / 1000).toFixed(1)} km`;
 
+const sixtieths = (count) => String(Math.floor(count) % 60).padStart(2, '0');
+
 // Hours and minutes, as on the paper report: 19:05.
-export function formatHoursMinutes(ms) {
-  const minutes = Math.floor(ms / MINUTE_MS);
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+export const formatHoursMinutes = (ms) =>
+  `${Math.floor(ms / HOUR_MS)}:${sixtieths(ms / MINUTE_MS)}`;
+
+export function formatStopwatch(ms) {
+  const minutes = ms < HOUR_MS ? Math.floor(ms / MINUTE_MS) : formatHoursMinutes(ms);
+  return `${minutes}:${sixtieths(ms / SECOND_MS)}`;
 }

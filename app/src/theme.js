@@ -1,6 +1,7 @@
 // Colours, spacing and type for the whole app, on top of Paper's Material 3 themes.
 
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { BRAND_BLUE } from './branding';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 10, card: 16, pill: 999 };
@@ -26,21 +27,23 @@ const light = {
   errorContainer: '#FDE5E3',
   onErrorContainer: '#73090F',
   backdrop: 'rgba(8, 14, 26, 0.55)',
-  bar: '#0B3576',
+  bar: BRAND_BLUE,
   barRaised: '#1A4C9C',
   onBar: '#FFFFFF',
   lamp: '#FFB81F',
   onLamp: '#251800',
   lampContainer: '#FFF1CC',
   onLampContainer: '#543700',
-  // Fills for the main button and the state sign. Text on them is onSign.
-  offDuty: '#0F4596',
+  // Fills for buttons and the state sign. Text on them is onSign.
+  action: '#0F4596',
   vacant: '#A8141B',
   occupied: '#0A5F2D',
   onSign: '#FFFFFF',
   gain: '#095729',
-  mapLand: '#F2F5FA',
-  mapWater: '#CFE0F3',
+  gainContainer: '#DDF3E4',
+  chart: '#2F6BC4',
+  mapLand: '#EAEFF6',
+  mapWater: '#BDD7F2',
   mapRail: '#A7B3C6',
   mapRoad: '#FFFFFF',
 };
@@ -72,15 +75,26 @@ const dark = {
   onLamp: '#251800',
   lampContainer: '#3A2A06',
   onLampContainer: '#FFDF9B',
-  offDuty: '#17448C',
+  action: '#1C4E9E',
   vacant: '#8C161C',
   occupied: '#0D532B',
   onSign: '#FFFFFF',
   gain: '#86DDA6',
+  gainContainer: '#0E2E1B',
+  chart: '#4F86D9',
   mapLand: '#101723',
-  mapWater: '#0A1526',
+  mapWater: '#16304F',
   mapRail: '#3C4A62',
   mapRoad: '#232E41',
+};
+
+// [fill, text] for chips and notices.
+export const tints = {
+  plain: ['surfaceVariant', 'onSurfaceVariant'],
+  info: ['primaryContainer', 'onPrimaryContainer'],
+  good: ['gainContainer', 'gain'],
+  warning: ['lampContainer', 'onLampContainer'],
+  error: ['errorContainer', 'onErrorContainer'],
 };
 
 // Viridis, from low to high: ordered by lightness, so it reads without colour vision.
@@ -93,7 +107,7 @@ const TYPE_SCALE = {
   displaySmall: [36, true],
   headlineLarge: [32, true],
   headlineMedium: [28, true],
-  headlineSmall: [23, true],
+  headlineSmall: [25, true],
   titleLarge: [21, true],
   titleMedium: [18, true],
   titleSmall: [16, true],
@@ -105,24 +119,33 @@ const TYPE_SCALE = {
   bodySmall: [14, false],
 };
 
+// The big figures are already legible from the driver's seat; enlarging them would only clip them.
+export const growsWithTextSize = (variant) => TYPE_SCALE[variant][0] <= 24;
+
 // `faces` holds the styles of the loaded fonts: { regular, bold, figures }.
-export function buildTheme(isDark, faces) {
+export function buildTheme(isDark, faces, textScale = 1) {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = isDark ? dark : light;
-  const variants = Object.entries(TYPE_SCALE).map(([variant, [fontSize, bold]]) => [
-    variant,
-    {
-      ...(bold ? faces.bold : faces.regular),
-      fontSize,
-      lineHeight: Math.round(fontSize * (fontSize > 24 ? 1.15 : 1.35)),
-      letterSpacing: 0,
-    },
-  ]);
+  const variants = Object.entries(TYPE_SCALE).map(([variant, [points, bold]]) => {
+    const grows = growsWithTextSize(variant);
+    const fontSize = grows ? points * textScale : points;
+    const lineHeight = Math.round(fontSize * (grows ? 1.3 : 1.15));
+    return [
+      variant,
+      { ...faces[bold ? 'bold' : 'regular'], fontSize, lineHeight, letterSpacing: 0 },
+    ];
+  });
   const raised = [1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.surface]);
 
   return {
     ...base,
     roundness: 3,
+    textScale,
+    card: {
+      backgroundColor: palette.surface,
+      borderRadius: radius.card,
+      boxShadow: '0 1px 3px rgba(16, 32, 64, 0.16)',
+    },
     fonts: configureFonts({ config: { ...Object.fromEntries(variants), default: faces.regular } }),
     figures: { ...faces.figures, fontVariant: ['tabular-nums'] },
     // The strongest cells stand out most: darkest on a light map, brightest on a dark one.

@@ -1,5 +1,10 @@
 // The body of the daily report, in the paper form's order. Rides are numbered through the report.
 
+import { finishedRides } from '../shift/shiftLog.js';
+
+export const flaggedRides = (logs) =>
+  logs.flatMap(finishedRides).filter((ride) => ride.needsReview);
+
 export const hasTimes = (shift) => shift.status === 'active' || shift.returnAt !== null;
 
 export function reportRows(logs) {
@@ -24,10 +29,6 @@ export function reportRows(logs) {
     ];
   });
 }
-
-export const reportWeathers = (logs) => [
-  ...new Set(logs.flatMap((log) => log.rides.map((ride) => ride.weather)).filter(Boolean)),
-];
 
 // Where something happened: a position, a name that the driver wrote, both or neither.
 const spot = (lat, lng, written = '') => ({

@@ -46,7 +46,6 @@ export function reportTotals(logs, now) {
   return {
     rides: sum(logs, logRideCount),
     passengers: sum(rides, (ride) => ride.passengers),
-    flagged: rides.filter((ride) => ride.needsReview).length,
     revenueYen,
     revenueBeforeTaxYen: beforeTax(revenueYen),
     pickupFeesYen: sum(rides, (ride) => ride.pickupFeeYen),

@@ -10,7 +10,7 @@ export const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
 const keepSeconds = (instant, recorded) =>
   recorded.find((at) => at !== null && minuteOf(at) === minuteOf(instant)) ?? instant;
 
-export const instantOnDate = (date, minutes, recorded = null) =>
+const instantOnDate = (date, minutes, recorded = null) =>
   keepSeconds(startOfDate(date) + minutes * MINUTE_MS, [recorded]);
 
 // The first such time after `from`. If that is ambiguous because `recorded` is more than a day
@@ -25,7 +25,7 @@ export function instantAfter(from, minutes, recorded = null) {
 }
 
 // The reading that falls inside the shift, or else nearest to it.
-export function instantInShift(shift, minutes, { recorded = null, now }) {
+function instantInShift(shift, minutes, { recorded = null, now }) {
   const endAt = shift.returnAt ?? (shift.status === 'active' ? now : shift.departAt + DAY_MS);
   const first = instantOnDate(dateOf(shift.departAt), minutes);
   const days = minutes < DAY_MINUTES ? Math.ceil(Math.max(0, endAt - first) / DAY_MS) + 1 : 1;
@@ -35,4 +35,17 @@ export function instantInShift(shift, minutes, { recorded = null, now }) {
     (a, b) => outside(a) - outside(b) || moved(a) - moved(b),
   );
   return keepSeconds(best, [recorded, shift.departAt]);
+}
+
+// Where typed times, { from, to }, put a ride or a break. A new row has no `recorded` span.
+export function spanInShift(shift, typed, recorded, now) {
+  const from = instantInShift(shift, typed.from, { recorded: recorded?.from, now });
+  const to = instantInShift(shift, typed.to, { recorded: recorded?.to ?? from, now });
+  return { from, to: minuteOf(to) === minuteOf(from) ? Math.max(from, to) : to };
+}
+
+// A shift's times from its typed date and clocks. With no clocks, only its date is known.
+export function shiftTimes(shift, { date, from, to }) {
+  const departAt = instantOnDate(date, from ?? 0, shift.departAt);
+  return { departAt, returnAt: to === null ? null : instantAfter(departAt, to, shift.returnAt) };
 }

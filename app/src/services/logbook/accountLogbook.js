@@ -38,9 +38,13 @@ export async function openStoredLogbook() {
   return opened.get(account.userId);
 }
 
-export async function closeLogbook(logbook, { erase }) {
-  await storeAccount(null);
+export async function closeLogbook(logbook) {
   opened.delete(logbook.userId);
   await logbook.close();
-  if (erase) await deleteDatabaseAsync(databaseName(logbook.userId));
+}
+
+export async function eraseLogbook(userId) {
+  // A phone refuses to delete a database that it does not have, so make sure that it has one.
+  await (await openDatabaseAsync(databaseName(userId))).closeAsync();
+  await deleteDatabaseAsync(databaseName(userId));
 }

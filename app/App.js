@@ -1,0 +1,29 @@
+// The root of the app: it only assembles the providers.
+
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './src/components/CrashGuard';
+import Glyph from './src/components/Glyph';
+import RootNavigator from './src/navigation/RootNavigator';
+import { useAppearance } from './src/stores/appearanceStore';
+import { launch } from './src/stores/sessionStore';
+
+const paperSettings = { icon: (props) => <Glyph {...props} /> };
+
+export default function App() {
+  const theme = useAppearance();
+  useEffect(() => void launch(), []);
+
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={theme} settings={paperSettings}>
+        <StatusBar style="light" />
+        <CrashGuard>
+          <RootNavigator />
+        </CrashGuard>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}

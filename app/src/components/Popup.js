@@ -1,0 +1,55 @@
+// A dialog with a title, a scrolling body and a row of buttons. Android's back button closes it.
+
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal, useTheme } from 'react-native-paper';
+import { size, spacing } from '../theme';
+import ActionButton from './ActionButton';
+import { layout } from './layout';
+import Text from './Text';
+
+// Each action holds ActionButton's props, with its words under `text`. A dialog with a text
+// field sits `high`, clear of the keyboard.
+export default function Popup({ title, onDismiss, actions, high, children }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={[styles.frame, high && styles.high]}
+        contentContainerStyle={[theme.card, layout.narrow, layout.shrink]}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={[layout.shrink, styles.dialog]}>
+          <Text variant="titleLarge" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          <View style={layout.columns}>
+            {actions.map(({ text, ...props }) => (
+              <ActionButton key={text} style={styles.action} {...props}>
+                {text}
+              </ActionButton>
+            ))}
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: spacing.lg },
+  high: { justifyContent: 'flex-start' },
+  dialog: { padding: spacing.lg, gap: spacing.lg },
+  body: { gap: spacing.md },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '35%', minHeight: size.shiftTarget },
+});

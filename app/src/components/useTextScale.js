@@ -1,0 +1,9 @@
+// How much larger than usual text is, for layouts that must make room for it.
+
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { LARGEST_TEXT_SCALE } from './Text';
+
+export default function useTextScale() {
+  return Math.min(LARGEST_TEXT_SCALE, useWindowDimensions().fontScale) * useTheme().textScale;
+}

@@ -1,0 +1,51 @@
+// The app bar: the menu or a way back, the screen's title, and the sync badge.
+
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Appbar, useTheme } from 'react-native-paper';
+import IconTap from '../components/IconTap';
+import Text from '../components/Text';
+import { spacing } from '../theme';
+import { openMenu, useMenuPinned } from './menuState';
+import SyncBadge from './SyncBadge';
+
+// `sign` stands in place of the title, and `action` after the badge.
+export default function TopBar({ title, sign, action, withMenu }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirst = useNavigationState((state) => state.routes[0].key === key);
+  const pinned = useMenuPinned();
+
+  const menu = !pinned && { icon: 'menu', label: t('common.menu'), onPress: openMenu };
+  const back = !isFirst && {
+    icon: 'arrow-left',
+    label: t('common.back'),
+    onPress: () => navigation.goBack(),
+  };
+  const lead = withMenu ? menu : back;
+
+  return (
+    <Appbar.Header mode="small" style={{ backgroundColor: useTheme().colors.bar }}>
+      <View style={styles.bar}>
+        {lead && <IconTap tone="onBar" {...lead} />}
+        <View role="heading" aria-level={1} style={[styles.title, !lead && styles.inset]}>
+          {sign ?? (
+            <Text variant="titleLarge" tone="onBar" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {withMenu && <SyncBadge />}
+        {action}
+      </View>
+    </Appbar.Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, flexDirection: 'row' },
+  inset: { paddingLeft: spacing.md },
+});

@@ -1,0 +1,13 @@
+// Whether the side menu is open. On a wide screen it always is.
+
+import { useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
+
+const PINNED_FROM_WIDTH = 800;
+
+export const useMenu = create(() => ({ open: false }));
+
+export const openMenu = () => useMenu.setState({ open: true });
+export const closeMenu = () => useMenu.setState({ open: false });
+
+export const useMenuPinned = () => useWindowDimensions().width >= PINNED_FROM_WIDTH;

@@ -1,0 +1,32 @@
+// One line of a ranking: its place, what it is, what stands behind it, and its figure.
+
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../components/layout';
+import Rank from '../../components/Rank';
+import Tap from '../../components/Tap';
+import Text, { Caption } from '../../components/Text';
+import { spacing } from '../../theme';
+
+export default function RankedRow({ number, title, details, figure, onPress }) {
+  const Row = onPress ? Tap : View;
+  return (
+    <Row onPress={onPress} style={[layout.row, styles.row]}>
+      <Rank number={number} />
+      <View style={layout.fill}>
+        <View style={layout.columns}>
+          <Text variant="titleMedium" style={layout.fill}>
+            {title}
+          </Text>
+          <Text variant="titleMedium" figures>
+            {figure}
+          </Text>
+        </View>
+        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,33 @@
+// Brings a driver's past records in from CSV, and takes all of them out again.
+
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import Meter from '../../components/Meter';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import Panel from '../../components/Panel';
+import Text from '../../components/Text';
+import { exportAll } from '../../stores/exchangeActions';
+import { useSync } from '../../stores/syncStore';
+import ImportPanel from './ImportPanel';
+import useJob from './useJob';
+
+export default function ExchangeScreen() {
+  const { t } = useTranslation();
+  const restoring = useSync((state) => state.restore !== null);
+  const job = useJob();
+  return (
+    <Page>
+      {/* Half a logbook cannot tell which of a file's days are already recorded. */}
+      {restoring ? <Notice tint="warning">{t('exchange.stillRestoring')}</Notice> : <ImportPanel />}
+      <Panel icon="tray-arrow-up" title={t('exchange.export')}>
+        <Text>{t('exchange.exportExplained')}</Text>
+        {job.busy && <Meter share={job.share} label={t('exchange.export')} tone="chart" />}
+        {job.error && <Notice tint="error">{t('exchange.exportFailed')}</Notice>}
+        <ActionButton mode="tonal" busy={job.busy} onPress={() => job.run(exportAll)}>
+          {t('exchange.exportCsv')}
+        </ActionButton>
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,88 @@
+// The dashboard's app bar: the cab's sign, and Return, as far from the main button as can be.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { openBreak } from '@andon/core/shift/shiftLog';
+import ActionButton from '../../components/ActionButton';
+import Glyph from '../../components/Glyph';
+import Text from '../../components/Text';
+import useTextScale from '../../components/useTextScale';
+import TopBar from '../../navigation/TopBar';
+import { returnToDepot } from '../../stores/pressActions';
+import { ask } from '../../stores/promptStore';
+import { useDutyState, useShift, useTrackedElsewhere } from '../../stores/shiftStore';
+import { radius, size, spacing } from '../../theme';
+
+const SIGNS = {
+  off: { icon: 'garage-variant', fill: 'barRaised', tone: 'onBar' },
+  vacant: { icon: 'taxi', fill: 'vacant', tone: 'onSign' },
+  occupied: { icon: 'seat-passenger', fill: 'occupied', tone: 'onSign' },
+  resting: { icon: 'coffee', fill: 'lamp', tone: 'onLamp' },
+};
+
+function Sign({ state }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { icon, fill, tone } = SIGNS[state];
+  const variant = useTextScale() > 1.15 ? 'labelMedium' : 'titleLarge';
+  return (
+    <View style={[styles.sign, { backgroundColor: colors[fill], borderColor: colors.onBar }]}>
+      <Glyph name={icon} tone={tone} />
+      <Text variant={variant} tone={tone} numberOfLines={1}>
+        {t(`shift.states.${state}`)}
+      </Text>
+    </View>
+  );
+}
+
+export default function DashboardBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const duty = useDutyState();
+  const elsewhere = useTrackedElsewhere();
+  const resting = useShift(({ log }) => log !== null && openBreak(log) !== null);
+
+  async function confirmReturn() {
+    const { reportId } = useShift.getState().log.shift;
+    const confirmed = await ask({
+      title: t('shift.returnTitle'),
+      body: t('shift.returnBody'),
+      confirmLabel: t('shift.presses.returnToDepot'),
+    });
+    if (confirmed && (await returnToDepot())) navigation.navigate('Report', { reportId });
+  }
+
+  return (
+    <TopBar
+      withMenu
+      sign={<Sign state={resting && duty === 'vacant' ? 'resting' : duty} />}
+      action={
+        duty !== 'off' && (
+          <ActionButton
+            mode="bar"
+            disabled={duty === 'occupied' || elsewhere}
+            onPress={confirmReturn}
+            style={styles.return}
+          >
+            {t('shift.presses.returnToDepot')}
+          </ActionButton>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    height: 44,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 2,
+  },
+  return: { minHeight: size.shiftTarget, minWidth: 76 },
+});

@@ -1,0 +1,119 @@
+// The dashboard: off duty, vacant or occupied. It never scrolls, and the main button keeps its
+// place in every state.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { returnLooksForgotten } from '@andon/core/shift/presses';
+import AdSlot from '../../components/AdSlot';
+import CrashGuard from '../../components/CrashGuard';
+import { layout } from '../../components/layout';
+import { later } from '../../navigation/later';
+import { useNow } from '../../stores/clock';
+import { useAwakeOnDuty, useSettled } from '../../stores/dashboardHooks';
+import { depart, passengerOff, takeOver } from '../../stores/pressActions';
+import { useDutyState, useShift, useTrackedElsewhere } from '../../stores/shiftStore';
+import { spacing } from '../../theme';
+import AlertLine from './AlertLine';
+import DashboardBar from './DashboardBar';
+import DashboardNotice from './DashboardNotice';
+import GoalCard from './GoalCard';
+import MainButton from './MainButton';
+import RideMeter from './RideMeter';
+import SideButtons from './SideButtons';
+
+const LateReturnPopup = later('LateReturnPopup');
+const ShiftSheets = later('ShiftSheets');
+const SuggestionCard = later('SuggestionCard');
+
+// Suggestions are the heaviest part of the screen, so they follow a moment after the rest.
+const Suggestions = () => useSettled() && <SuggestionCard />;
+
+function Overlays({ boarding, onBoarding }) {
+  const now = useNow();
+  const overdue = useShift(({ log }) => log !== null && returnLooksForgotten(log, now));
+  const fareOpen = useShift((state) => state.fareSheet !== null);
+  const settled = useSettled();
+  return (
+    <>
+      {(settled || boarding || fareOpen) && (
+        <ShiftSheets boarding={boarding} onBoarding={onBoarding} />
+      )}
+      {overdue && <LateReturnPopup />}
+    </>
+  );
+}
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const duty = useDutyState();
+  const elsewhere = useTrackedElsewhere();
+  const fareOpen = useShift((state) => state.fareSheet !== null);
+  const [boardingWanted, setBoarding] = useState(false);
+  if (boardingWanted && duty !== 'vacant') setBoarding(false);
+  const covered = boardingWanted || fareOpen;
+  useAwakeOnDuty();
+
+  const { press, ...main } = {
+    off: { press: 'depart', icon: 'garage-open-variant', fill: 'action', onPress: depart },
+    vacant: {
+      press: 'passengerOn',
+      icon: 'hail',
+      fill: 'vacant',
+      onPress: () => setBoarding(true),
+    },
+    occupied: { press: 'passengerOff', icon: 'exit-run', fill: 'occupied', onPress: passengerOff },
+    elsewhere: {
+      press: 'takeOver',
+      icon: 'cellphone-arrow-down',
+      fill: 'action',
+      onPress: takeOver,
+    },
+  }[elsewhere ? 'elsewhere' : duty];
+
+  return (
+    <>
+      <View aria-hidden={covered} inert={covered} style={layout.fill}>
+        <DashboardBar />
+        <View style={[layout.wide, styles.dashboard, { marginBottom: bottom }]}>
+          <View style={styles.readings}>
+            <DashboardNotice />
+            <CrashGuard part key={duty === 'occupied'}>
+              {duty === 'occupied' ? (
+                <RideMeter />
+              ) : (
+                <>
+                  <AlertLine />
+                  <GoalCard />
+                  <CrashGuard part>{!fareOpen && <Suggestions />}</CrashGuard>
+                  <AdSlot placement="home" />
+                </>
+              )}
+            </CrashGuard>
+          </View>
+          <SideButtons />
+          <MainButton label={t(`shift.presses.${press}`)} {...main} />
+        </View>
+      </View>
+      <CrashGuard part>
+        <Overlays boarding={boardingWanted} onBoarding={setBoarding} />
+      </CrashGuard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dashboard: { flex: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.sm, gap: spacing.sm },
+  // Wider than its column, so that clipping leaves the cards' shadows alone.
+  readings: {
+    flex: 1,
+    gap: spacing.sm,
+    overflow: 'hidden',
+    marginHorizontal: -spacing.xs,
+    marginBottom: -spacing.xs,
+    padding: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+});

@@ -1,0 +1,68 @@
+// All that shows while a passenger is aboard: the running fare, the time and the distance.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { SECOND_MS } from '@andon/core/calendar';
+import { computeFare } from '@andon/core/fare/fare';
+import { formatKm, formatStopwatch, formatYen } from '@andon/core/figures';
+import { openRide } from '@andon/core/shift/shiftLog';
+import { layout } from '../../components/layout';
+import Panel from '../../components/Panel';
+import Text from '../../components/Text';
+import { useNow } from '../../stores/clock';
+import { fareTableOf, useSettings } from '../../stores/profileStore';
+import { useShift, useTrackedElsewhere } from '../../stores/shiftStore';
+import { useTracking } from '../../stores/trackingStore';
+
+const Reading = ({ label, value, variant = 'displaySmall', style }) => (
+  <View accessible role="group" aria-label={`${label} ${value}`} style={[styles.reading, style]}>
+    <Text variant="titleSmall" tone="onSurfaceVariant">
+      {label}
+    </Text>
+    <Text variant={variant} figures>
+      {value}
+    </Text>
+  </View>
+);
+
+export default function RideMeter() {
+  const { t } = useTranslation();
+  const now = useNow(SECOND_MS);
+  const ride = useShift(({ log }) => log && openRide(log));
+  const table = useSettings(fareTableOf);
+  const tracked = useTracking((state) => state.rideId === ride?.id && state.travel);
+  // Only the phone that tracks the ride knows how far it has gone.
+  const known = (text) => (elsewhere ? '–' : text);
+  const elsewhere = useTrackedElsewhere();
+  if (!ride) return null;
+  const travel = tracked || { distanceM: ride.distanceM };
+
+  return (
+    <Panel style={styles.meter}>
+      <Reading
+        variant="displayLarge"
+        label={t('shift.estimatedFare')}
+        value={known(formatYen(computeFare(table, travel, ride.onAt)))}
+      />
+      <Divider />
+      <View style={layout.columns}>
+        <Reading
+          style={layout.fill}
+          label={t('shift.elapsed')}
+          value={formatStopwatch(Math.max(0, now - ride.onAt))}
+        />
+        <Reading
+          style={layout.fill}
+          label={t('shift.distance')}
+          value={known(formatKm(travel.distanceM))}
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flex: 1, justifyContent: 'space-evenly' },
+  reading: { alignItems: 'center' },
+});

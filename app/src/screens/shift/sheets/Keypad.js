@@ -1,0 +1,47 @@
+// The Fare sheet's own large keypad.
+
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Glyph from '../../../components/Glyph';
+import Tap from '../../../components/Tap';
+import Text from '../../../components/Text';
+import { radius, size } from '../../../theme';
+
+const ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['00', '0', 'back'],
+];
+
+export default memo(function Keypad({ onKey }) {
+  const { t } = useTranslation();
+  const backgroundColor = useTheme().colors.surfaceVariant;
+  return ROWS.map((keys) => (
+    <View key={keys[0]} style={styles.row}>
+      {keys.map((key) => (
+        <Tap
+          key={key}
+          label={key === 'back' ? t('fare.deleteDigit') : key}
+          onPress={() => onKey(key)}
+          style={[styles.key, { backgroundColor }]}
+        >
+          {key === 'back' ? (
+            <Glyph name="backspace-outline" size={30} tone="onSurface" />
+          ) : (
+            <Text variant="headlineLarge" figures>
+              {key}
+            </Text>
+          )}
+        </Tap>
+      ))}
+    </View>
+  ));
+});
+
+const styles = StyleSheet.create({
+  row: { flex: 1, minHeight: size.shiftTarget, flexDirection: 'row', gap: 6 },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+});

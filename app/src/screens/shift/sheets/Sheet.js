@@ -1,0 +1,85 @@
+// A bottom sheet that stays mounted, so that it opens at once. A plain BottomSheet is used
+// because the modal form can stick after a quick dismiss.
+
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../../components/layout';
+import { spacing } from '../../../theme';
+
+// Only the handle drags: a finger that slides on a key in a moving car must still press it.
+export default function Sheet({ open, label, height, onDismiss, children }) {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef(null);
+
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [open, onDismiss]);
+
+  // Once dragged away it goes back up unseen, ready for the next time.
+  async function draggedAway() {
+    if (open) await onDismiss();
+    sheet.current?.expand({ duration: 1 });
+  }
+
+  return (
+    <View
+      aria-hidden={!open}
+      style={[styles.cover, { backgroundColor: colors.backdrop }, !open && styles.away]}
+    >
+      <GestureHandlerRootView>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={[height + bottom]}
+          topInset={top}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          onClose={draggedAway}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+        >
+          <View
+            role="dialog"
+            aria-label={label}
+            style={[layout.narrow, styles.body, { marginBottom: bottom }]}
+          >
+            {children}
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </View>
+  );
+}
+
+const Background = ({ style }) => (
+  <View style={[style, styles.background, { backgroundColor: useTheme().colors.surface }]} />
+);
+
+const Handle = () => (
+  <View style={styles.handle}>
+    <View style={[styles.grip, { backgroundColor: useTheme().colors.outline }]} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', width: '100%', height: '100%' },
+  away: { left: '-300%' },
+  background: { borderTopLeftRadius: spacing.xl, borderTopRightRadius: spacing.xl },
+  handle: { alignItems: 'center', padding: spacing.sm },
+  grip: { width: 40, height: 4, borderRadius: 2 },
+  body: { flex: 1, gap: 6, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,15 @@
+// Reads the few months that the Progress screen compares.
+
+import { progressPeriods, summariseProgress } from '@andon/core/progress/progress';
+import { readLogsBetween } from '../services/logbook/shiftLogs';
+import { useLogbookQuery } from './logbookStore';
+
+async function readProgress(reader, today, closingDay) {
+  const logs = [];
+  for (const { from, to } of progressPeriods(today, closingDay)) {
+    logs.push(...(await readLogsBetween(reader, from, to)));
+  }
+  return summariseProgress(logs, { today, closingDay, now: Date.now() });
+}
+
+export const useProgress = (today, closingDay) => useLogbookQuery(readProgress, today, closingDay);

@@ -1,0 +1,69 @@
+// Who is signed in, and the opening and closing of their logbook. The app starts from the
+// stored account: losing the Firebase session never erases or blocks local records.
+
+import { create } from 'zustand';
+import { onNetworkChange } from '../services/device/wakeUps';
+import {
+  closeLogbook,
+  openStoredLogbook,
+  readStoredAccount,
+  storeAccount,
+} from '../services/logbook/accountLogbook';
+import { storageProblem } from '../services/logbook/storageProblem';
+import { emptyAccountStores } from './accountStore';
+import { afterPaint } from './afterPaint';
+import { loadDriverWeather } from './alertStore';
+import { currentLogbook, useLogbook } from './logbookStore';
+import { followSettings } from './profileStore';
+import { dismissMessage } from './promptStore';
+import { followShift } from './shiftStore';
+import { followUnsent } from './syncStore';
+import { followTracking } from './trackingStore';
+
+// status is 'launching', 'signedOut', 'open' or 'failed'.
+export const useSession = create(() => ({ status: 'launching', account: null, problem: null }));
+
+let stops = [];
+
+// In a browser the cloud's code is a file of its own, which may have to wait for the network.
+function linkWhenLoaded(logbook, recountUnsent) {
+  let linked = false;
+  async function link() {
+    const loaded = await import('./cloudLink').catch(() => null);
+    if (!loaded || linked || logbook !== currentLogbook()) return;
+    linked = true;
+    stops.push(loaded.linkToCloud(logbook, recountUnsent));
+  }
+  stops.push(afterPaint(link), onNetworkChange(link));
+}
+
+export async function launch() {
+  if (useSession.getState().status === 'open') return;
+  try {
+    const account = await readStoredAccount();
+    useSession.setState(account ? { account } : { status: 'signedOut' });
+    if (!account) return;
+    const logbook = await openStoredLogbook();
+    useLogbook.setState({ logbook });
+    await followSettings(logbook);
+    stops.push(await followShift(logbook), followTracking(logbook));
+    await loadDriverWeather(logbook);
+    const recountUnsent = await followUnsent(logbook);
+    useSession.setState({ status: 'open' });
+    linkWhenLoaded(logbook, recountUnsent);
+  } catch (error) {
+    useSession.setState({ status: 'failed', problem: storageProblem(error) });
+  }
+}
+
+export async function closeSession() {
+  const logbook = currentLogbook();
+  await storeAccount(null);
+  await Promise.all(stops.map((stop) => stop()));
+  stops = [];
+  if (logbook) await closeLogbook(logbook);
+  useSession.setState({ status: 'signedOut', account: null });
+  emptyAccountStores();
+  // Its Undo would write this account's record into the next one's logbook.
+  dismissMessage();
+}

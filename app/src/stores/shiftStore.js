@@ -1,0 +1,60 @@
+// The active shift, and today's shifts, as the database has them.
+
+import { useMemo } from 'react';
+import { MINUTE_MS, dateOfShift, workingToday } from '@andon/core/calendar';
+import { sum } from '@andon/core/lists';
+import { dutyState } from '@andon/core/shift/presses';
+import { logRevenueYen, logRideCount } from '@andon/core/shift/shiftLog';
+import { onForeground } from '../services/device/wakeUps';
+import { readDashboard } from '../services/logbook/pressWrites';
+import { readLatestShift, readLogsBetween } from '../services/logbook/shiftLogs';
+import { createAccountStore } from './accountStore';
+import { mirror, useLogbook } from './logbookStore';
+
+export const useShift = createAccountStore({
+  log: null,
+  fareSheet: null,
+  lastPress: null,
+  // Why the last press was not saved, until one is.
+  pressFailure: null,
+});
+
+export const useDay = createAccountStore({ date: null, latestShift: null, logs: [] });
+
+export const useDutyState = () => useShift((state) => dutyState(state.log));
+
+export function useTrackedElsewhere() {
+  const deviceId = useLogbook((state) => state.logbook?.deviceId);
+  return useShift(({ log }) => log !== null && log.shift.trackingDeviceId !== deviceId);
+}
+
+export function useToday() {
+  const active = useShift((state) => state.log);
+  const day = useDay();
+  return useMemo(() => {
+    // A press puts the active log in the store at once, before the day is read again.
+    const date = active ? dateOfShift(active.shift) : day.date;
+    const logs = day.logs
+      .filter(({ shift }) => shift.id !== active?.shift.id && dateOfShift(shift) === date)
+      .concat(active ?? []);
+    return { date, logs, revenueYen: sum(logs, logRevenueYen), rides: sum(logs, logRideCount) };
+  }, [active, day]);
+}
+
+async function readDay(reader) {
+  const latestShift = await readLatestShift(reader);
+  const date = workingToday(latestShift, Date.now());
+  return { date, latestShift, logs: await readLogsBetween(reader, date, date) };
+}
+
+export async function followShift(logbook) {
+  await mirror(logbook, useShift, readDashboard, (changes, source) => source !== 'press');
+  const refreshDay = await mirror(logbook, useDay, readDay);
+  // "Today" also moves on by the clock alone.
+  const timer = setInterval(refreshDay, MINUTE_MS);
+  const stopWatching = onForeground(refreshDay);
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
+}
