@@ -17,9 +17,12 @@ export const mergeEntries = (entries) =>
 
 // JSON of the form [[cell, [slot, rides, fareSumYen, slot, …]], …].
 export function encodeEntries(entries) {
-  const cells = [...groupBy(entries, (entry) => entry.cell)];
-  const numbersOf = (entry) => [slotOf(entry), entry.rides, entry.fareSumYen];
-  return JSON.stringify(cells.map(([cell, own]) => [cell, own.flatMap(numbersOf)]));
+  const cells = new Map();
+  for (const entry of entries) {
+    if (!cells.has(entry.cell)) cells.set(entry.cell, []);
+    cells.get(entry.cell).push(slotOf(entry), entry.rides, entry.fareSumYen);
+  }
+  return JSON.stringify([...cells]);
 }
 
 export function decodeEntries(text) {

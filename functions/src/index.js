@@ -1,6 +1,6 @@
 // The three Cloud Functions. Each checks its caller and hands over to a plain function.
 
-import { SECOND_MS, MINUTE_MS } from '@andon/core/calendar';
+import { MINUTE_MS, SECOND_MS } from '@andon/core/calendar';
 import { BUILD_EVERY_HOURS } from '@andon/core/pool/waiting';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';

@@ -16,6 +16,15 @@ const HEADINGS = {
 };
 const REQUIRED = ['start', 'end', 'kind', 'text'];
 
+function rowsOf(bytes) {
+  try {
+    return readTable(bytes).map((cells) => cells.map((cell) => cell.trim()));
+  } catch (error) {
+    const quotes = error.problems?.find(({ code }) => code === 'broken_quotes');
+    throw quotes ? new Error(`Row ${quotes.row}: A quotation mark is not closed.`) : error;
+  }
+}
+
 function fieldOf(heading) {
   const word = plain(heading)
     .toLowerCase()
@@ -33,7 +42,7 @@ function findHeader(rows) {
     throw new Error(`The timetable has no column for: ${names.join(', ')}.`);
   }
   const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
-  if (repeated) throw new Error(`Row ${index + 1}: two columns give the ${repeated}.`);
+  if (repeated) throw new Error(`Row ${index + 1}: Two columns give the ${repeated}.`);
   return { index, fields };
 }
 
@@ -46,7 +55,7 @@ function readRow(cells, fields) {
 }
 
 export function readTimetable(bytes) {
-  const rows = readTable(bytes).map((cells) => cells.map((cell) => cell.trim()));
+  const rows = rowsOf(bytes);
   const { index: headerIndex, fields } = findHeader(rows);
   const alerts = [];
   const problems = [];

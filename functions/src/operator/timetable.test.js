@@ -74,7 +74,8 @@ test('names every bad row and its cause', () => {
 
 test.each([
   [['date,start,kind,text'], 'no column for: end (終了)'],
-  [['start,end,kind,text,内容'], 'Row 1: two columns give the text'],
+  [['start,end,kind,text,内容'], 'Row 1: Two columns give the text'],
+  [['start,end,kind,text', '1,2,3,"4'], 'Row 2: A quotation mark is not closed'],
   [['start,end,kind,text'], 'no rows'],
   [[''], 'no column for: start (開始)'],
 ])('refuses %j', (lines, cause) => {

@@ -1,6 +1,6 @@
 // Deleting an account removes all of it and nothing else, however often it is interrupted.
 
-import { DAY_MS, MINUTE_MS } from '@andon/core/calendar';
+import { DAY_MS } from '@andon/core/calendar';
 import { collectionFields } from '@andon/core/records/schemas';
 import { eraseAccount, finishDeletions } from '../../../functions/src/accounts/deletion.js';
 import { deleteAccount, scheduledBuild } from '../../../functions/src/index.js';
@@ -67,9 +67,8 @@ test('refuses a signed-out caller', async () => {
 
 test('refuses a sign-in that is six minutes old', async () => {
   const driver = await driverWithRecords();
-  const { claims: token } = await driver.auth.currentUser.getIdTokenResult();
-  const later = Date.now() + 6 * MINUTE_MS;
-  jest.spyOn(Date, 'now').mockReturnValue(later);
+  const { claims } = await driver.auth.currentUser.getIdTokenResult();
+  const token = { ...claims, auth_time: claims.auth_time - 6 * 60 };
   const request = deleteAccount.run({ auth: { uid: driver.uid, token } });
   await expect(request).rejects.toHaveProperty('code', 'failed-precondition');
   expect(await remainsOf(driver)).toEqual(EVERYTHING);

@@ -1,4 +1,4 @@
-// The pool from phone to phone: the real queue, the deployed callable, the build and the packs.
+// The pool from phone to phone: the real queue, the callable, the build and the packs.
 
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@andon/core/calendar';
