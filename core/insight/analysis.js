@@ -33,8 +33,9 @@ function withHeat(rows, field, sign = 1) {
 
 function rankByPay(rows) {
   for (const row of rows) row.thin = row.rides < MIN_SAMPLES;
-  rows.sort((a, b) => a.thin - b.thin || b.yenPerHour - a.yenPerHour || b.rides - a.rides);
-  return withHeat(rows, 'yenPerHour');
+  rows.sort((a, b) => b.yenPerHour - a.yenPerHour || b.rides - a.rides);
+  const thinLast = rows.filter((row) => !row.thin).concat(rows.filter((row) => row.thin));
+  return withHeat(thinLast, 'yenPerHour');
 }
 
 // The pool has no gaps, so its cells all tie and are ranked by their rides.
@@ -53,13 +54,11 @@ const TABS = {
 };
 
 // What is unknown, such as a ride's weather, passes only while nothing is chosen for it.
+const having = (items, field, chosen) =>
+  chosen.length === 0 ? items : items.filter((item) => chosen.includes(item[field]));
+
 const matching = (items, { weekdays, weathers, methods }) =>
-  items.filter(
-    (item) =>
-      (weekdays.length === 0 || weekdays.includes(item.weekday)) &&
-      (weathers.length === 0 || weathers.includes(item.weather)) &&
-      (methods.length === 0 || methods.includes(item.method)),
-  );
+  having(having(having(items, 'weekday', weekdays), 'weather', weathers), 'method', methods);
 
 const inPeriod = (legs, { fromDate, toDate }) =>
   legs.filter(

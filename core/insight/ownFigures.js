@@ -1,7 +1,7 @@
 // The rows of Analysis from the driver's own legs. Every figure is measured, none is estimated.
 
 import { groupBy, sum } from '../lists.js';
-import { byMethodAndCell, eachHour } from './totals.js';
+import { eachHour } from './totals.js';
 
 const toTenth = (value) => Math.round(value * 10) / 10;
 const perHour = (yen, minutes) => Math.round((60 * yen) / minutes);
@@ -24,6 +24,11 @@ function placeRow(legs) {
     meanFareYen: Math.round(fareYen / legs.length),
     meanWaitMin: toTenth(vacantMin / legs.length),
   };
+}
+
+function placeRows(legs, method) {
+  const placed = legs.filter((leg) => leg.method === method && leg.cell !== null);
+  return [...groupBy(placed, (leg) => leg.cell).values()].map(placeRow);
 }
 
 function hourRows(legs) {
@@ -53,7 +58,7 @@ function gapRows(legs) {
 }
 
 export const ownFigures = (legs) => ({
-  places: (methods) => byMethodAndCell(legs, methods).map(placeRow),
+  places: (methods) => methods.flatMap((method) => placeRows(legs, method)),
   hours: () => hourRows(legs),
   gaps: () => gapRows(legs),
 });

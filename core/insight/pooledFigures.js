@@ -3,12 +3,30 @@
 
 import { groupBy } from '../lists.js';
 import { totalsOf } from '../pool/entries.js';
+import { METHODS } from '../vocabulary.js';
 import { TOKYO_LEG, estimatedLeg, meanFareOf, outlookFor, yenPerHourOf } from './outlook.js';
-import { byMethodAndCell, ridesIn, totalsByHour, typicalRidesIn } from './totals.js';
+import { ridesIn, totalsByHour, typicalRidesIn } from './totals.js';
+
+// One total for each cell and method, in a single pass, since there are tens of thousands of entries.
+function totalsByPlace(entries) {
+  const places = [];
+  const cellsByMethod = new Map(METHODS.map((method) => [method, new Map()]));
+  entries.forEach(({ cell, method, rides, fareSumYen }) => {
+    const cells = cellsByMethod.get(method);
+    let place = cells.get(cell);
+    if (!place) {
+      place = { cell, method, rides: 0, fareSumYen: 0 };
+      cells.set(cell, place);
+      places.push(place);
+    }
+    place.rides += rides;
+    place.fareSumYen += fareSumYen;
+  });
+  return places;
+}
 
 function placeRows(entries, methods) {
-  const groups = byMethodAndCell(entries, methods);
-  const places = groups.map(totalsOf);
+  const places = totalsByPlace(entries).filter((place) => methods.includes(place.method));
   const meanFareYen = meanFareOf(totalsOf(places));
   const expectedYenPerHour = outlookFor({
     pace: TOKYO_LEG,
@@ -17,11 +35,11 @@ function placeRows(entries, methods) {
     typicalRides: typicalRidesIn(places),
     poolWeight: 1,
   });
-  return places.map(({ rides, fareSumYen }, n) => {
+  return places.map(({ cell, method, rides, fareSumYen }) => {
     const pooled = { totals: { rides, fareYen: fareSumYen }, bandRides: rides };
     return {
-      cell: groups[n][0].cell,
-      method: groups[n][0].method,
+      cell,
+      method,
       yenPerHour: Math.round(expectedYenPerHour(pooled, null, 0)),
       rides,
       meanFareYen: Math.round(fareSumYen / rides),

@@ -33,18 +33,3 @@ export function totalsByHour(entries) {
   });
   return hours;
 }
-
-// One list for each cell and each of `methods`.
-export function byMethodAndCell(parts, methods) {
-  const groups = [];
-  const cellsByMethod = new Map(methods.map((method) => [method, new Map()]));
-  parts.forEach((part) => {
-    const cells = cellsByMethod.get(part.method);
-    if (!cells || part.cell === null) return;
-    const group = cells.get(part.cell) ?? [];
-    if (group.push(part) > 1) return;
-    cells.set(part.cell, group);
-    groups.push(group);
-  });
-  return groups;
-}
