@@ -9,8 +9,6 @@ const inNode = {
   transform: {
     '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
   },
-  // These ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(kdbush|geokdbush|tinyqueue|flatqueue)/)'],
 };
 
 const onPhone = (platform) => ({
