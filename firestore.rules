@@ -4,7 +4,8 @@ rules_version = '2';
 // and no others, so roles and paid features belong to the server. The lists repeat
 // core/records/schemas.js, and test/emulators/rules holds the two together.
 //
-// One write may evaluate 1,000 expressions. A whole profile and a ride come closest.
+// One write may evaluate 1,000 expressions. A ride takes about 600, and a profile with every field
+// changed about 900. The app sends a refused profile again in halves, so that one may grow.
 
 service cloud.firestore {
   match /databases/{database}/documents {

@@ -18,8 +18,10 @@ beforeAll(async () => {
 beforeEach(() => project.clearFirestore());
 afterAll(() => project.cleanup());
 
-export const signedInAs = (uid) => project.authenticatedContext(uid).firestore();
-export const signedOut = () => project.unauthenticatedContext().firestore();
+// Each caller connects once: a connection costs more than a test.
+const callers = {};
+export const signedInAs = (uid) => (callers[uid] ??= project.authenticatedContext(uid).firestore());
+export const signedOut = () => (callers.nobody ??= project.unauthenticatedContext().firestore());
 
 export const serverWrites = (path, fields) =>
   project.withSecurityRulesDisabled((server) => setDoc(doc(server.firestore(), path), fields));

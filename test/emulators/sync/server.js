@@ -3,16 +3,17 @@
 import { randomUUID } from 'node:crypto';
 import { fromProfileDocument } from '@andon/core/records/profileDocument';
 import * as admin from 'firebase-admin/app';
-import { FieldValue, getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { createCloudRecords } from '../../../app/src/services/firebase/cloudRecords';
+import { connectAdmin } from '../../../dev/support/admin';
 
 export function openEmulatedServer() {
   const userId = randomUUID();
   const project = { projectId: process.env.GCLOUD_PROJECT };
   const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
-  const database = getAdminFirestore(admin.getApps()[0] ?? admin.initializeApp(project));
+  const { db: database } = connectAdmin();
   const user = database.doc(`users/${userId}`);
   // The SDK logs each refusal, and these tests cause many.
   setLogLevel('silent');

@@ -16,7 +16,7 @@ export function createStatus(onStatus) {
   const problems = new Map();
 
   function update(news) {
-    const { restore, unreadable, failed, setUp, profileSeen } = Object.assign(facts, news);
+    const { restore, unreadable, failed, profileSeen } = Object.assign(facts, news);
     onStatus({
       // What an earlier launch saw does not count: another phone may have changed it since.
       profileKnown: restore !== null && profileSeen,
