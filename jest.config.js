@@ -16,11 +16,18 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: 'app',
   testMatch: ['**/*.phone.test.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|uuid)',
+  ],
   testPathIgnorePatterns,
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
     ],
   },
 });

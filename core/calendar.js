@@ -12,6 +12,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 // A fixed offset, because Hermes mishandles named time zones.
 const JAPAN_OFFSET_MS = 9 * HOUR_MS;
@@ -26,6 +27,7 @@ export const clockOf = (instant) => lightFormat(wallClock(instant), 'HH:mm');
 export const hourOf = (instant) => Math.floor(((instant + JAPAN_OFFSET_MS) % DAY_MS) / HOUR_MS);
 
 export const startOfDate = (date) => Date.parse(date) - JAPAN_OFFSET_MS;
+export const instantOn = (date, minutes) => startOfDate(date) + minutes * MINUTE_MS;
 
 // 0 is Sunday.
 export const weekdayOf = (date) => new UTCDateMini(date).getDay();

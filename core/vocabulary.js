@@ -10,10 +10,14 @@ export const WORK_PATTERNS = ['alternate', 'daily'];
 export const PAY_THRESHOLD_KINDS = ['none', 'lower_rate', 'base_plus'];
 export const NIGHT_RULES = ['fare', 'distance'];
 
+export const TAX_PCT = 10;
+
 export const MAX_FARE_YEN = 200_000;
 export const MAX_DAY_YEN = 2_000_000;
 export const MAX_MONTH_YEN = 10_000_000;
 export const MAX_DISTANCE_M = 10_000_000;
+export const MAX_PASSENGERS = 20;
+export const MAX_RIDES_IN_DAY = 500;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
 

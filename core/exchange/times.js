@@ -1,13 +1,9 @@
 // Times in a file's cells, with or without their date, and the instants that they stand for.
 
 import { parseISO } from 'date-fns/parseISO';
-import { DAY_MS, MINUTE_MS, clockOf, dateOf, startOfDate } from '../calendar.js';
+import { DAY_MINUTES, DAY_MS, clockOf, dateOf, instantOn } from '../calendar.js';
 import { parseClockMinutes, plain } from '../typed.js';
 import { Unreadable } from './values.js';
-
-export const DAY_MINUTES = DAY_MS / MINUTE_MS;
-
-export const instantOn = (date, minutes) => startOfDate(date) + minutes * MINUTE_MS;
 
 // The first time, from `start` on, that the clock shows these minutes.
 export function endAfter(start, minutes) {

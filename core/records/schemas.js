@@ -9,6 +9,8 @@ import {
   MAX_MONTH_YEN,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_PASSENGERS,
+  MAX_RIDES_IN_DAY,
   METHODS,
   NIGHT_RULES,
   PAYMENTS,
@@ -60,7 +62,7 @@ export const shiftFields = {
   distanceM: metres,
   // Revenue and rides known only as a day's total, with no rows behind them.
   lumpRevenueYen: integerIn(0, MAX_DAY_YEN),
-  lumpRides: integerIn(0, 500),
+  lumpRides: integerIn(0, MAX_RIDES_IN_DAY),
   driverName: name,
   carNumber: name,
   departOdometerKm: odometerKm,
@@ -96,7 +98,7 @@ export const rideFields = {
   // The passenger pays tollYen; ownTollYen is the driver's own cost.
   tollYen: rideYen,
   ownTollYen: rideYen,
-  passengers: integerIn(0, 20),
+  passengers: integerIn(0, MAX_PASSENGERS),
   weather: v.nullable(v.picklist(WEATHERS)),
   note,
   needsReview: v.boolean(),

@@ -2,9 +2,7 @@
 
 import { sum } from '../lists.js';
 import { finishedRides, logRevenueYen, logRideCount, rideRevenueYen } from '../shift/shiftLog.js';
-import { PAYMENTS } from '../vocabulary.js';
-
-const TAX_PCT = 10;
+import { PAYMENTS, TAX_PCT } from '../vocabulary.js';
 
 // Rounded once, on a total, never ride by ride.
 export const beforeTax = (yen) => Math.round((yen * 100) / (100 + TAX_PCT));

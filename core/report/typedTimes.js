@@ -1,8 +1,6 @@
 // Turns a typed clock time, in minutes after midnight, into the instant that the driver means.
 
-import { DAY_MS, MINUTE_MS, dateOf, startOfDate } from '../calendar.js';
-
-const DAY_MINUTES = DAY_MS / MINUTE_MS;
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, dateOf, instantOn } from '../calendar.js';
 
 export const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
 
@@ -10,24 +8,16 @@ export const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
 const keepSeconds = (instant, recorded) =>
   recorded.find((at) => at !== null && minuteOf(at) === minuteOf(instant)) ?? instant;
 
-const instantOnDate = (date, minutes, recorded = null) =>
-  keepSeconds(startOfDate(date) + minutes * MINUTE_MS, [recorded]);
-
-// The first such time after `from`. If that is ambiguous because `recorded` is more than a day
-// after `from`, the one nearest to `recorded`.
-export function instantAfter(from, minutes, recorded = null) {
-  let instant = instantOnDate(dateOf(from), minutes);
-  if (minuteOf(instant) < minuteOf(from)) instant += DAY_MS;
-  if (recorded - from >= DAY_MS && minutes < DAY_MINUTES) {
-    instant += Math.max(0, Math.round((recorded - instant) / DAY_MS)) * DAY_MS;
-  }
-  return keepSeconds(instant, [recorded, from]);
+// The first such time from `from` on.
+export function instantAfter(from, minutes) {
+  const sameDay = instantOn(dateOf(from), minutes);
+  return minuteOf(sameDay) < minuteOf(from) ? sameDay + DAY_MS : Math.max(from, sameDay);
 }
 
 // The reading that falls inside the shift, or else nearest to it.
 function instantInShift(shift, minutes, { recorded = null, now }) {
   const endAt = shift.returnAt ?? (shift.status === 'active' ? now : shift.departAt + DAY_MS);
-  const first = instantOnDate(dateOf(shift.departAt), minutes);
+  const first = instantOn(dateOf(shift.departAt), minutes);
   const days = minutes < DAY_MINUTES ? Math.ceil(Math.max(0, endAt - first) / DAY_MS) + 1 : 1;
   const outside = (at) => Math.max(0, shift.departAt - MINUTE_MS - at, at - endAt);
   const moved = (at) => Math.abs(at - (recorded ?? shift.departAt));
@@ -46,6 +36,13 @@ export function spanInShift(shift, typed, recorded, now) {
 
 // A shift's times from its typed date and clocks. With no clocks, only its date is known.
 export function shiftTimes(shift, { date, from, to }) {
-  const departAt = instantOnDate(date, from ?? 0, shift.departAt);
-  return { departAt, returnAt: to === null ? null : instantAfter(departAt, to, shift.returnAt) };
+  const departAt = keepSeconds(instantOn(date, from ?? 0), [shift.departAt]);
+  if (to === null) return { departAt, returnAt: null };
+  // A clock alone cannot say that a shift was longer than a day, so an untouched Return stays.
+  const untouched =
+    shift.returnAt !== null &&
+    shift.returnAt >= departAt &&
+    date === dateOf(shift.departAt) &&
+    minuteOf(instantOn(dateOf(shift.returnAt), to)) === minuteOf(shift.returnAt);
+  return { departAt, returnAt: untouched ? shift.returnAt : instantAfter(departAt, to) };
 }

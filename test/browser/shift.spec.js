@@ -5,16 +5,6 @@ import { expect, newLogin, test } from './support/fixtures.js';
 
 const AFTERNOON = japanTime('2026-03-10 14:00');
 
-const storedTrack = (page) =>
-  page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const { name } = (await indexedDB.databases()).find((database) => /track/.test(database.name));
-    const database = await done(indexedDB.open(name));
-    const [store] = database.objectStoreNames;
-    return JSON.stringify(await done(database.transaction(store).objectStore(store).getAll()));
-  });
-
 test('1: a new driver signs up, sets up and records a shift with four buttons', async ({
   newPhone,
 }) => {
@@ -92,15 +82,15 @@ test('6: nothing is tracked after Return', async ({ newDriver }) => {
   const { phone } = await newDriver();
   await phone.depart();
   await phone.drive(1000);
-  await expect.poll(async () => (await storedTrack(phone.page)).length).toBeGreaterThan(1000);
+  await expect.poll(async () => (await phone.storedTrack()).length).toBeGreaterThan(1000);
   await phone.returnToDepot();
   await phone.page.waitForFunction(() => !window.isTracking());
-  const atReturn = await storedTrack(phone.page);
+  const atReturn = await phone.storedTrack();
   await phone.drive(6000);
   await phone.page.reload();
   await expect(phone.figure('Distance', '1.0 km')).toBeVisible();
   await phone.drive(1000);
-  expect(await storedTrack(phone.page)).toBe(atReturn);
+  expect(await phone.storedTrack()).toBe(atReturn);
 });
 
 test('7: with location denied, a ride is saved without place and the keypad opens empty', async ({

@@ -70,6 +70,7 @@ export const optionsFor = (t, list, values, icons = {}) =>
 const styles = StyleSheet.create({
   group: { gap: 6 },
   chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,8 +9,8 @@ import { layout } from './layout';
 import Text from './Text';
 
 // Each action holds ActionButton's props, with its words under `text`. A dialog with a text
-// field sits `high`, clear of the keyboard.
-export default function Popup({ title, onDismiss, actions, high, children }) {
+// field sits `high`, clear of the keyboard; a `snug` one gives its margins to its content.
+export default function Popup({ title, onDismiss, actions, high, snug, children }) {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
@@ -19,10 +19,15 @@ export default function Popup({ title, onDismiss, actions, high, children }) {
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
-        style={[styles.frame, high && styles.high]}
+        style={[styles.frame, high && styles.high, snug && styles.snugFrame]}
         contentContainerStyle={[theme.card, layout.narrow, layout.shrink]}
       >
-        <View role="dialog" aria-modal aria-label={title} style={[layout.shrink, styles.dialog]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[layout.shrink, styles.dialog, snug && styles.snugDialog]}
+        >
           <Text variant="titleLarge" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -50,6 +55,8 @@ const styles = StyleSheet.create({
   frame: { padding: spacing.lg },
   high: { justifyContent: 'flex-start' },
   dialog: { padding: spacing.lg, gap: spacing.lg },
+  snugFrame: { paddingHorizontal: spacing.xs },
+  snugDialog: { paddingHorizontal: spacing.sm, gap: spacing.xs },
   body: { gap: spacing.md },
   action: { flexGrow: 1, flexShrink: 1, minWidth: '35%', minHeight: size.shiftTarget },
 });

@@ -13,12 +13,13 @@ import { size } from '../theme';
 
 const LARGEST_COUNT = 999;
 
-function summarise({ pending, failed, unreadable, restore, problem, sessionLost }) {
+function summarise({ pending, failed, unreadable, restore, problem, sessionLost, profileKnown }) {
   if (failed > 0) return { key: 'failed', count: failed, icon: 'cloud-alert', tone: 'lamp' };
   if (pending > 0) return { key: 'pending', count: pending, icon: 'cloud-upload', tone: 'lamp' };
   if (unreadable > 0) return { key: 'partly', icon: 'cloud-alert', tone: 'lamp' };
   if (problem || sessionLost) return { key: 'paused', icon: 'cloud-off-outline', tone: 'onBar' };
   if (restore) return { key: 'restoring', icon: 'cloud-download-outline', tone: 'onBar' };
+  if (!profileKnown) return { key: 'connecting', icon: 'cloud-outline', tone: 'onBar' };
   return { key: 'synced', icon: 'cloud-check-outline', tone: 'onBar' };
 }
 
@@ -46,7 +47,9 @@ export default function SyncBadge() {
           onDismiss={close}
           actions={[
             { text: t('common.close'), mode: 'tonal', onPress: close },
-            ...(key === 'synced' ? [] : [{ text: t('common.tryAgain'), onPress: sync.retry }]),
+            ...(key === 'synced'
+              ? []
+              : [{ text: t('common.tryAgain'), onPress: () => sync.retry() }]),
           ]}
         >
           <Text>{t('sync.explained')}</Text>

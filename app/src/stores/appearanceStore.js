@@ -8,12 +8,10 @@ import { changeLanguage, currentLanguage, resolveLanguage } from '../i18n';
 import { loadFaces, SYSTEM_FACES } from '../services/device/fonts';
 import { readTextScale } from '../services/device/textSize';
 import { buildTheme } from '../theme';
-import { saveProfile, useSettings } from './profileStore';
+import { isSetUp, saveProfile, useSettings } from './profileStore';
 import { useSession } from './sessionStore';
 
 const useUnsavedChoice = create(() => ({ theme: 'system', language: 'system' }));
-
-const isSetUp = ({ profile }) => profile.createdAt !== null;
 
 // `field` is 'theme' or 'language'.
 export function useAppearanceChoice(field) {

@@ -26,7 +26,7 @@ function connect(logbook, recountUnsent) {
     cloud: cloud.recordsOf(logbook.userId),
     onStatus(status) {
       const justReached = status.profileKnown && !useSync.getState().profileKnown;
-      useSync.setState(status);
+      useSync.setState({ ...status, ...(justReached && { profileFetched: true }) });
       recountUnsent();
       if (justReached) exchange();
     },

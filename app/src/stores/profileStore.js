@@ -17,6 +17,8 @@ export const useSettings = createAccountStore({
 
 export const useProfile = () => useSettings((state) => state.profile);
 
+export const isSetUp = ({ profile }) => profile.createdAt !== null;
+
 export const fareTableOf = ({ profile, fareTables }, region = profile.region) =>
   fareTables.find((table) => table.id === region) ?? defaultFareTable(region);
 

@@ -14,10 +14,10 @@ import { emptyAccountStores } from './accountStore';
 import { afterPaint } from './afterPaint';
 import { loadDriverWeather } from './alertStore';
 import { currentLogbook, useLogbook } from './logbookStore';
-import { followSettings } from './profileStore';
+import { followSettings, isSetUp, useSettings } from './profileStore';
 import { dismissMessage } from './promptStore';
 import { followShift } from './shiftStore';
-import { followUnsent } from './syncStore';
+import { followUnsent, useSync } from './syncStore';
 import { followTracking } from './trackingStore';
 
 // status is 'launching', 'signedOut', 'open' or 'failed'.
@@ -46,6 +46,7 @@ export async function launch() {
     const logbook = await openStoredLogbook();
     useLogbook.setState({ logbook });
     await followSettings(logbook);
+    useSync.setState({ profileFetched: isSetUp(useSettings.getState()) });
     stops.push(await followShift(logbook), followTracking(logbook));
     await loadDriverWeather(logbook);
     const recountUnsent = await followUnsent(logbook);

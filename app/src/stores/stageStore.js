@@ -1,7 +1,7 @@
 // Which part of the app the driver is in.
 
 import { createAccountStore } from './accountStore';
-import { useSettings } from './profileStore';
+import { isSetUp, useSettings } from './profileStore';
 import { useSession } from './sessionStore';
 import { useShift } from './shiftStore';
 import { useSync } from './syncStore';
@@ -13,14 +13,14 @@ export const workWithoutProfile = () => useImpatience.setState({ skipped: true }
 // 'launching', 'failed', 'signedOut', 'fetching', 'setup' or 'working'.
 export function useStage() {
   const status = useSession((state) => state.status);
-  const setUp = useSettings((state) => state.profile.createdAt !== null);
-  const onDuty = useShift((state) => !setUp && state.log !== null);
-  const profileKnown = useSync((state) => !setUp && state.profileKnown);
+  const setUp = useSettings(isSetUp);
+  const fetched = useSync((state) => state.profileFetched);
+  const busy = useShift((state) => !(fetched && setUp) && state.log !== null);
   const { skipped } = useImpatience();
 
   if (status !== 'open') return status;
-  if (setUp || onDuty) return 'working';
+  if (busy) return 'working';
   // Only the server can say that a driver is new: Setup would overwrite a profile not yet fetched.
-  if (profileKnown) return 'setup';
+  if (fetched) return setUp ? 'working' : 'setup';
   return skipped ? 'working' : 'fetching';
 }

@@ -8,6 +8,8 @@ export const useSync = createAccountStore({
   pending: 0,
   failed: 0,
   profileKnown: false,
+  // Unlike profileKnown, this stays true when sync starts anew.
+  profileFetched: false,
   restore: null,
   unreadable: 0,
   problem: null,

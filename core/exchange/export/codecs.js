@@ -1,10 +1,10 @@
 // How each kind of value is written into the export's cells and read back. Every form survives
 // being opened and saved by Excel, which would round a long number and drop a time's seconds.
 
-import { dateOf, startOfDate, wallClock } from '../../calendar.js';
+import { dateOf, instantOn, startOfDate, wallClock } from '../../calendar.js';
 import { plain } from '../../typed.js';
 import { parseDate } from '../dates.js';
-import { instantOn, parseZonedInstant, readTime } from '../times.js';
+import { parseZonedInstant, readTime } from '../times.js';
 import { Unreadable, readCount, readMetres, readYen } from '../values.js';
 import { codeOfWord } from '../words.js';
 

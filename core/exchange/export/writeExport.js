@@ -3,8 +3,7 @@
 
 import Papa from 'papaparse';
 import { clockOf, dateOfShift } from '../../calendar.js';
-import { cellOf } from '../../places/cells.js';
-import { placeAt } from '../../places/labels.js';
+import { placeNamer } from '../../places/names.js';
 import {
   breakSpot,
   departSpot,
@@ -54,18 +53,12 @@ const csvLine = (cells) => `${Papa.unparse([cells])}\r\n`;
 
 // A job in steps. It takes the live records by collection.
 export function* writeExport({ shifts, rides, breaks, ...others }, language) {
-  const ownNames = new Map(others.cellNames.map(({ id, name }) => [id, name]));
-
-  function labelOf({ position, written }) {
-    if (written || !position) return written;
-    const place = placeAt(position);
-    const name = ownNames.get(cellOf(position)) ?? place?.name[language];
-    return [place?.municipality?.[language], name].filter(Boolean).join(' ');
-  }
+  const cellNames = Object.fromEntries(others.cellNames.map(({ id, name }) => [id, name]));
+  const { nameSpot } = placeNamer({ language, cellNames, outside: '' });
 
   function writeLine({ collection, record, date, times = [], spots = [], sums = [] }) {
     const [start, end] = times.map((at) => (at === null ? '' : clockOf(at)));
-    const [from, to] = spots.map((spot) => text.write(labelOf(spot)));
+    const [from, to] = spots.map((spot) => text.write(nameSpot(spot)));
     const [revenueYen, rides] = sums.map((value) => count.write(value));
     const shown = { date, start, end, from, to, revenueYen, rides };
     return csvLine(

@@ -1,14 +1,17 @@
 // A file with a row per day: each row becomes a shift that is known only by its totals.
 
 import { groupBy } from '../../lists.js';
-import { MAX_DAY_YEN, MAX_DISTANCE_M, MAX_NOTE_LENGTH } from '../../vocabulary.js';
+import {
+  MAX_DAY_YEN,
+  MAX_DISTANCE_M,
+  MAX_NOTE_LENGTH,
+  MAX_RIDES_IN_DAY,
+} from '../../vocabulary.js';
 import { mapInSteps } from '../steps.js';
 import { readCount, readMetres } from '../values.js';
 import { importedId, importedShift, readDuty, refuseRepeats } from './importedShift.js';
 import { readRevenueYen } from './revenue.js';
 import { settleDates } from './rowDates.js';
-
-const MAX_RIDES_IN_DAY = 500;
 
 // Null for a day off.
 function readDay(entry) {

@@ -1,10 +1,10 @@
 // The shift behind rows of a driver's own file. Ids come from the content, so the same day has
 // the same id however the file was saved, and on whichever phone it is imported.
 
-import { startOfDate } from '../../calendar.js';
+import { instantOn, startOfDate } from '../../calendar.js';
 import { newShift } from '../../records/blanks.js';
 import { MAX_NAME_LENGTH } from '../../vocabulary.js';
-import { endAfter, instantOn, readTime } from '../times.js';
+import { endAfter, readTime } from '../times.js';
 
 export const importedId = (...parts) => ['import', ...parts].join('-');
 

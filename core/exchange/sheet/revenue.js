@@ -2,7 +2,7 @@
 // usual money columns it has.
 
 import { sum } from '../../lists.js';
-import { PAYMENTS } from '../../vocabulary.js';
+import { PAYMENTS, TAX_PCT } from '../../vocabulary.js';
 import { readYen } from '../values.js';
 
 export const REVENUE_FIELDS = [
@@ -21,7 +21,7 @@ const NO_WORK =
 // Booking and similar fees may be in a total without a column of their own.
 const MAX_OTHER_FEES_YEN = 2000;
 
-const addTax = (yen) => (yen === null ? null : Math.round((yen * 11) / 10));
+const addTax = (yen) => (yen === null ? null : Math.round((yen * (100 + TAX_PCT)) / 100));
 
 const yenIn = (row, field) =>
   NO_WORK.test(row.peek(field)) ? null : row.readUpTo(field, readYen, Infinity);

@@ -8,13 +8,13 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   PAYMENTS,
+  MAX_PASSENGERS,
 } from '../../vocabulary.js';
 import { readTime, splitDateAndClock } from '../times.js';
 import { readCount, readMetres, readYen } from '../values.js';
 import { METHOD_WORDS, PAYMENT_WORDS, WEATHER_WORDS, codeOfWord } from '../words.js';
 import { pickupMark, readPickupFeeYen, readRevenueYen } from './revenue.js';
 
-const MAX_PASSENGERS = 20;
 const BREAK = /^(休[憩息]?|仮眠|[昼夕夜]食|食事|break|rest|lunch)\s*\d*$/i;
 const NO_PASSENGER = /^(回送?|空車|待機|給油|洗車|[出帰入]庫|depart|return|refuel)$/i;
 

@@ -1,10 +1,10 @@
 // A file with a row per ride: the rides and breaks of each working day become one shift.
 
+import { DAY_MINUTES } from '../../calendar.js';
 import { groupBy } from '../../lists.js';
 import { newBreak, newRide } from '../../records/blanks.js';
 import { rideRevenueYen } from '../../shift/shiftLog.js';
 import { mapInSteps } from '../steps.js';
-import { DAY_MINUTES } from '../times.js';
 import { importedId, importedShift, readDuty, refuseRepeats } from './importedShift.js';
 import { readRideRow, startField } from './rideFields.js';
 import { groupIntoShifts } from './rideTimes.js';

@@ -1,9 +1,9 @@
 // Puts ride rows on the calendar and into shifts. Some files date 01:30 by the shift's date and
 // others by the calendar, and some list the newest ride first.
 
-import { DAY_MS, HOUR_MS, dateOf } from '../../calendar.js';
+import { DAY_MINUTES, DAY_MS, HOUR_MS, dateOf, instantOn } from '../../calendar.js';
 import { groupBy, sum } from '../../lists.js';
-import { DAY_MINUTES, endAfter, instantOn } from '../times.js';
+import { endAfter } from '../times.js';
 
 const LONGEST_PAUSE_HOURS = 6;
 const LONGEST_ROW_MS = 16 * HOUR_MS;

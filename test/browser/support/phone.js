@@ -131,11 +131,23 @@ export async function openPhone(context, { realLocation } = {}) {
       await expect(page.getByRole('heading', { name: 'Daily report' })).toBeVisible();
     },
 
+    storedTrack: () =>
+      page.evaluate(async () => {
+        const done = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const { name } = (await indexedDB.databases()).find((database) =>
+          /track/.test(database.name),
+        );
+        const database = await done(indexedDB.open(name));
+        const [store] = database.objectStoreNames;
+        return JSON.stringify(await done(database.transaction(store).objectStore(store).getAll()));
+      }),
+
     synced: () => expect(button('All records synced')).toBeVisible({ timeout: 60_000 }),
 
     // The app's own files stay in reach, as they do on a phone. Resolves to the way back online.
-    async cutOffFirebase() {
-      const isFirebase = (url) => url.origin !== process.env.APP_URL;
+    async cutOffFirebase({ except } = {}) {
+      const isFirebase = (url) => url.origin !== process.env.APP_URL && url.host !== except;
       await context.route(isFirebase, (route) => route.abort('internetdisconnected'));
       return () => context.unroute(isFirebase);
     },

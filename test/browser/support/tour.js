@@ -117,8 +117,8 @@ export async function tourFull(phone, t, stop, { email, password }) {
   await tap('shift.links.History');
   await see('history', row(/08:\d\d–/));
   await row(/08:\d\d–/).click();
-  await see('report', row(' km'));
-  await row(' km').click();
+  await see('report', row(/\d km/));
+  await row(/\d km/).click();
   await see('ride', 'report.onTime');
   await tap('common.back');
   await tap('report.details');

@@ -1,15 +1,13 @@
 // A date that can be typed, or picked from a calendar.
 
-import { lazy, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { parseDate } from '@andon/core/exchange/dates';
 import { t } from '../../i18n';
-import CrashGuard from '../CrashGuard';
 import IconTap from '../IconTap';
+import CalendarPopup from './CalendarPopup';
 import { NumberEntry } from './inputs';
 import { typed } from './typedFields';
-
-const CalendarPopup = lazy(() => import('./CalendarPopup'));
 
 export const typedDate = typed(
   (text) => parseDate(text),
@@ -30,14 +28,12 @@ export default function DateEntry({ name, label }) {
         }
       />
       {picking && (
-        <CrashGuard part>
-          <CalendarPopup
-            title={label}
-            date={parseDate(field.value)}
-            onPick={field.onChange}
-            onClose={() => setPicking(false)}
-          />
-        </CrashGuard>
+        <CalendarPopup
+          title={label}
+          date={parseDate(field.value)}
+          onPick={field.onChange}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );

@@ -13,7 +13,7 @@ import Placard, { Unanswered } from '../../components/Placard';
 import useTextScale from '../../components/useTextScale';
 import { useLegs, useRecentSince } from '../../stores/legsStore';
 import { usePool } from '../../stores/poolStore';
-import { useToday } from '../../stores/shiftStore';
+import { useDutyState, useToday } from '../../stores/shiftStore';
 import { spacing } from '../../theme';
 import FilterPanel from './FilterPanel';
 import { filterOf, NO_CHOICES } from './filters';
@@ -57,6 +57,15 @@ export default function AnalysisScreen() {
   const query = useLegs(filter.fromDate > recent ? recent : filter.fromDate);
   const tabStyle = [styles.tab, useTextScale() > 1.15 && styles.halfTab];
 
+  if (useDutyState() === 'occupied') {
+    return (
+      <Placard
+        icon="seat-passenger"
+        title={t('insight.occupied')}
+        detail={t('insight.occupiedDetail')}
+      />
+    );
+  }
   return (
     <Page wide>
       <View role="tablist" style={[layout.wrap, styles.tabs]}>

@@ -8,6 +8,7 @@ import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
 import { exportAll } from '../../stores/exchangeActions';
+import { useDutyState } from '../../stores/shiftStore';
 import { useSync } from '../../stores/syncStore';
 import ImportPanel from './ImportPanel';
 import useJob from './useJob';
@@ -15,11 +16,14 @@ import useJob from './useJob';
 export default function ExchangeScreen() {
   const { t } = useTranslation();
   const restoring = useSync((state) => state.restore !== null);
+  const onDuty = useDutyState() !== 'off';
+  // Half a logbook cannot tell which days are already recorded, and a press would have to wait
+  // behind an import's one long transaction.
+  const obstacle = (restoring && 'stillRestoring') || (onDuty && 'notOnDuty');
   const job = useJob();
   return (
     <Page>
-      {/* Half a logbook cannot tell which of a file's days are already recorded. */}
-      {restoring ? <Notice tint="warning">{t('exchange.stillRestoring')}</Notice> : <ImportPanel />}
+      {obstacle ? <Notice tint="warning">{t(`exchange.${obstacle}`)}</Notice> : <ImportPanel />}
       <Panel icon="tray-arrow-up" title={t('exchange.export')}>
         <Text>{t('exchange.exportExplained')}</Text>
         {job.busy && <Meter share={job.share} label={t('exchange.export')} tone="chart" />}

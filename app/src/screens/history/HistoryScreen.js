@@ -65,7 +65,7 @@ export default function HistoryScreen({ route, navigation }) {
               title={t(latestShift ? 'history.emptyMonth' : 'common.noShifts')}
             />
           )}
-          <ActionButton mode="tonal" icon="plus" onPress={() => navigation.navigate('PastShift')}>
+          <ActionButton mode="raised" icon="plus" onPress={() => navigation.navigate('PastShift')}>
             {t('common.screens.PastShift')}
           </ActionButton>
           <ActionButton

@@ -24,10 +24,10 @@ function ReportFoot({ totals, open }) {
   return (
     <>
       <View style={layout.columns}>
-        <ActionButton mode="tonal" icon="plus" style={layout.fill} onPress={() => open('Ride')}>
+        <ActionButton mode="raised" icon="plus" style={layout.fill} onPress={() => open('Ride')}>
           {t('report.addRide')}
         </ActionButton>
-        <ActionButton mode="tonal" icon="plus" style={layout.fill} onPress={() => open('Break')}>
+        <ActionButton mode="raised" icon="plus" style={layout.fill} onPress={() => open('Break')}>
           {t('report.addBreak')}
         </ActionButton>
       </View>

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { MINUTE_MS, clockOf, startOfDate } from '@andon/core/calendar';
+import { clockOf, instantOn } from '@andon/core/calendar';
 import { TARIFFS } from '@andon/core/fare/tariffs';
 import { fareTableFields } from '@andon/core/records/schemas';
 import { NIGHT_RULES, REGIONS } from '@andon/core/vocabulary';
@@ -29,7 +29,7 @@ const AMOUNTS = [
 
 const clockText = v.pipe(
   typedClock(),
-  v.transform((minutes) => clockOf(startOfDate(EXAMPLE_DATE) + minutes * MINUTE_MS)),
+  v.transform((minutes) => clockOf(instantOn(EXAMPLE_DATE, minutes))),
 );
 
 const fields = {

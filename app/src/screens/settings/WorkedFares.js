@@ -1,7 +1,7 @@
 // What the table being edited would charge for a few typical rides.
 
 import { useTranslation } from 'react-i18next';
-import { HOUR_MS, startOfDate } from '@andon/core/calendar';
+import { instantOn } from '@andon/core/calendar';
 import { computeFare } from '@andon/core/fare/fare';
 import { formatYen } from '@andon/core/figures';
 import FigureLine from '../../components/FigureLine';
@@ -24,7 +24,7 @@ export default function WorkedFares({ table }) {
       {RIDES.map((ride) => {
         const label = t(ride.stoppedMin ? 'settings.exampleInTraffic' : 'settings.example', ride);
         const travel = { distanceM: ride.km * 1000, slowS: ride.stoppedMin * 60 };
-        const fareYen = computeFare(table, travel, startOfDate(EXAMPLE_DATE) + ride.hour * HOUR_MS);
+        const fareYen = computeFare(table, travel, instantOn(EXAMPLE_DATE, ride.hour * 60));
         return <FigureLine key={label} label={label} value={formatYen(fareYen)} />;
       })}
     </Panel>

@@ -1,0 +1,54 @@
+// Every screen and sheet on a small phone: target sizes, contrast, names, and no raw text keys.
+
+import AxeBuilder from '@axe-core/playwright';
+import { inventLogbook } from '../../dev/demo/logbook.js';
+import { createDriver } from '../../dev/support/admin.js';
+import { expect, newLogin, test } from './support/fixtures.js';
+import { tourEmpty, tourFull, translatorFor } from './support/tour.js';
+
+const SHIFT_SCREENS = /^(home|vacant|occupied|alerts|return-question)|-sheet$/;
+
+const smallTargets = (page, least) =>
+  page
+    .locator('button, input, [role=radio], [role=checkbox], [role=switch], [role=tab]')
+    .evaluateAll(
+      (targets, points) =>
+        targets
+          .filter((target) => target.checkVisibility() && !target.closest('[aria-hidden=true]'))
+          .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < points)
+          .map(
+            (target) =>
+              `${target.ariaLabel ?? target.textContent}: ${target.offsetWidth}×${target.offsetHeight}`,
+          ),
+      least,
+    );
+
+const inspector = (page) => async (screen) => {
+  const onShift = SHIFT_SCREENS.test(screen);
+  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', ...(onShift ? ['wcag2aaa'] : [])];
+  const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
+  expect.soft(found, screen).toEqual([]);
+  expect.soft(await smallTargets(page, onShift ? 56 : 48), screen).toEqual([]);
+  expect
+    .soft(await page.locator('body').innerText(), screen)
+    .not.toMatch(/{{|\b(common|shift|report|settings|insight)\.\w|NaN|undefined/);
+};
+
+for (const [locale, colorScheme] of [
+  ['ja', 'dark'],
+  ['en', 'light'],
+]) {
+  for (const tour of [tourEmpty, tourFull]) {
+    test(`${tour.name} in ${locale}, ${colorScheme}`, async ({ admin, newPhone }) => {
+      test.slow();
+      const login = newLogin();
+      if (tour === tourFull)
+        await createDriver(admin, { login, logs: inventLogbook({ days: 60, now: Date.now() }) });
+      const phone = await newPhone({ locale, colorScheme, viewport: { width: 360, height: 640 } });
+      await tour(phone, translatorFor(locale), inspector(phone.page), login);
+    });
+  }
+}
