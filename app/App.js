@@ -1,7 +1,6 @@
 // The root of the app: it only assembles the providers.
 
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/CrashGuard';
@@ -10,11 +9,13 @@ import RootNavigator from './src/navigation/RootNavigator';
 import { useAppearance } from './src/stores/appearanceStore';
 import { launch } from './src/stores/sessionStore';
 
+// Before React's first render, so that the database opens while that runs.
+launch();
+
 const paperSettings = { icon: (props) => <Glyph {...props} /> };
 
 export default function App() {
   const theme = useAppearance();
-  useEffect(() => void launch(), []);
 
   return (
     <SafeAreaProvider>

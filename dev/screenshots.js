@@ -31,17 +31,15 @@ const photographer = (page, language, sizes) => async (screen) => {
   await page.setViewportSize(PHONE.viewport);
 };
 
-async function photographLanguage(browser, admin, language) {
-  for (const [textScale, sizes] of SIZES_BY_TEXT_SCALE) {
-    for (const tour of [tourEmpty, tourFull]) {
-      const login = newLogin();
-      if (tour === tourFull) await seedDemoDriver(admin, Date.now(), login);
-      const phone = await openPhone(await browser.newContext({ ...PHONE, locale: language }));
-      await phone.enlargeText(textScale);
-      await phone.visit();
-      await tour(phone, translatorFor(language), photographer(phone.page, language, sizes), login);
-      await phone.context.close();
-    }
+async function photographTours(browser, admin, language, [textScale, sizes]) {
+  for (const tour of [tourEmpty, tourFull]) {
+    const login = newLogin();
+    if (tour === tourFull) await seedDemoDriver(admin, Date.now(), login);
+    const phone = await openPhone(await browser.newContext({ ...PHONE, locale: language }));
+    await phone.enlargeText(textScale);
+    await phone.visit();
+    await tour(phone, translatorFor(language), photographer(phone.page, language, sizes), login);
+    await phone.context.close();
   }
 }
 
@@ -51,7 +49,11 @@ await withReleaseStack(async () => {
   await seedAlerts(admin, Date.now());
   const browser = await chromium.launch(launchOptions());
   const languages = process.argv[2] ? [process.argv[2]] : ['ja', 'en'];
-  await Promise.all(languages.map((language) => photographLanguage(browser, admin, language)));
+  await Promise.all(
+    languages.flatMap((language) =>
+      [...SIZES_BY_TEXT_SCALE].map((text) => photographTours(browser, admin, language, text)),
+    ),
+  );
   await browser.close();
 });
 process.exit();

@@ -1,6 +1,7 @@
-// Colours, spacing and type for the whole app, on top of Paper's Material 3 themes.
+// Colours, spacing and type for the whole app, on top of Paper's Material 3 theme.
 
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { BRAND_BLUE } from './branding';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
@@ -88,6 +89,11 @@ const dark = {
   mapRoad: '#232E41',
 };
 
+// The colours that text and icons may have.
+const INKS = Object.keys(light).filter((tone) =>
+  /^(on[A-Z]|(primary|error|gain|lamp|outline)$)/.test(tone),
+);
+
 // [fill, text] for chips and notices.
 export const tints = {
   plain: ['surfaceVariant', 'onSurfaceVariant'],
@@ -119,12 +125,14 @@ const TYPE_SCALE = {
   bodySmall: [14, false],
 };
 
+export const LARGEST_TEXT_SCALE = 1.5;
+
 // The big figures are already legible from the driver's seat; enlarging them would only clip them.
 export const growsWithTextSize = (variant) => TYPE_SCALE[variant][0] <= 24;
 
 // `faces` holds the styles of the loaded fonts: { regular, bold, figures }.
-export function buildTheme(isDark, faces, textScale = 1) {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+export function buildTheme(isDark, faces, wantedScale = 1) {
+  const textScale = Math.min(wantedScale, LARGEST_TEXT_SCALE);
   const palette = isDark ? dark : light;
   const variants = Object.entries(TYPE_SCALE).map(([variant, [points, bold]]) => {
     const grows = growsWithTextSize(variant);
@@ -138,7 +146,8 @@ export function buildTheme(isDark, faces, textScale = 1) {
   const raised = [1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.surface]);
 
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     roundness: 3,
     textScale,
     card: {
@@ -147,11 +156,17 @@ export function buildTheme(isDark, faces, textScale = 1) {
       boxShadow: '0 1px 3px rgba(16, 32, 64, 0.16)',
     },
     fonts: configureFonts({ config: { ...Object.fromEntries(variants), default: faces.regular } }),
-    figures: { ...faces.figures, fontVariant: ['tabular-nums'] },
+    type: StyleSheet.create({
+      ...Object.fromEntries(variants),
+      figures: { ...faces.figures, fontVariant: ['tabular-nums'] },
+    }),
+    inks: StyleSheet.create(
+      Object.fromEntries(INKS.map((tone) => [tone, { color: palette[tone] }])),
+    ),
     // The strongest cells stand out most: darkest on a light map, brightest on a dark one.
     heat: isDark ? [...HEAT].reverse() : HEAT,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       secondary: palette.primary,
       secondaryContainer: palette.primaryContainer,

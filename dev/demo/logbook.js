@@ -92,7 +92,7 @@ function inventShift(dice, date) {
     if (breaks.length < 3 && at > departAt + 4.5 * HOUR_MS * (breaks.length + 1)) {
       const place = { lat: ride.offLat, lng: ride.offLng };
       const span = { startAt: at + MINUTE_MS, endAt: (at += dice.between(40, 60) * MINUTE_MS) };
-      breaks.push(newBreak({ id: `${id}-${breaks.length}`, shiftId: id, ...span, ...place }));
+      breaks.push(newBreak({ id: `${id}-break-${breaks.length}`, shiftId: id, ...span, ...place }));
     }
   }
   const shift = newShift({

@@ -1,14 +1,14 @@
 // The roof lamp with the app's name.
 
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { APP_NAME, APP_SUBTITLE } from '../branding';
+import { useTranslation } from '../i18n';
 import { spacing } from '../theme';
 import { layout } from './layout';
 import Text from './Text';
 
 export default function BrandMark({ tone = 'onSurface' }) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   return (
     <View style={styles.mark}>
       <Image aria-hidden source={require('../../assets/lamp.png')} style={styles.lamp} />

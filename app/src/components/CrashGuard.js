@@ -2,7 +2,7 @@
 
 import { Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import ActionButton from './ActionButton';
 import Notice from './Notice';
 import Placard, { Loading } from './Placard';

@@ -1,19 +1,27 @@
-// An icon. It is decoration: the control around it carries the accessible name.
+// An icon. It is decoration: the control around it carries the accessible name. It is one
+// character of the icon font, without the library's component, which asks for that font anew for
+// each icon.
 
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useIconFont } from '../stores/fontStore';
 
-export default function Glyph({ name, size = 24, tone = 'onSurfaceVariant', color }) {
-  const { colors } = useTheme();
+export default memo(function Glyph({ name, size = 24, tone = 'onSurfaceVariant', color }) {
+  const { inks } = useTheme();
+  const { fontFamily, glyphMap } = useIconFont();
+  const sized = { fontFamily, fontSize: size, lineHeight: size, width: size, height: size };
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons
-        name={name}
-        size={size}
-        color={color ?? colors[tone]}
-        style={{ lineHeight: size }}
-      />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, color ? { color } : inks[tone], sized]}
+    >
+      {glyphMap && String.fromCodePoint(glyphMap[name])}
+    </Text>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0, userSelect: 'none' },
+});

@@ -1,9 +1,9 @@
 // Today's revenue against the goal, with the amount left as the large figure.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatYen } from '@andon/core/figures';
 import { goalProgress } from '@andon/core/progress/goal';
+import { useTranslation } from '../i18n';
 import { useProfile } from '../stores/profileStore';
 import { useDay, useToday } from '../stores/shiftStore';
 import { spacing } from '../theme';

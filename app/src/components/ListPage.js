@@ -3,6 +3,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSettled } from '../stores/afterPaint';
 import { spacing } from '../theme';
 import { layout } from './layout';
 
@@ -13,6 +14,8 @@ export default function ListPage({ items, renderItem, header, footer }) {
     <View style={[layout.fill, layout.wide]}>
       <FlashList
         data={items}
+        // The rows in sight come first.
+        drawDistance={useSettled() ? undefined : 0}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 // Says what is wrong with location access, and leads to where it can be put right.
 
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import {
   askWhileUsing,
   canOpenSettings,

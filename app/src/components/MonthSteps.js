@@ -1,9 +1,8 @@
 // A month's name, with buttons to the months and years around it, up to the present one.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dateOf, plusMonths } from '@andon/core/calendar';
-import { formatDate } from '../i18n';
+import { formatDate, useTranslation } from '../i18n';
 import { size } from '../theme';
 import IconTap from './IconTap';
 import { layout } from './layout';

@@ -1,9 +1,9 @@
 // A tinted strip that says something the driver should know. With `onPress` it is also the way
 // to put it right, and `actionLabel` says how.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useTranslation } from '../i18n';
 import { radius, size, spacing, tints } from '../theme';
 import Glyph from './Glyph';
 import IconTap from './IconTap';

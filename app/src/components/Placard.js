@@ -1,8 +1,9 @@
 // What a screen shows in place of its content: that it is loading, empty or has failed.
 
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useTranslation } from '../i18n';
+import { useSettled } from '../stores/afterPaint';
 import { spacing } from '../theme';
 import ActionButton from './ActionButton';
 import IconCircle from './IconCircle';
@@ -26,15 +27,14 @@ export default function Placard({ icon, title, detail, children }) {
   );
 }
 
+// Most reads are over before a spinner would be seen, and drawing one only delays them.
 export function Loading() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!useSettled()) return null;
   return (
     <View style={styles.placard}>
-      <ActivityIndicator
-        size="large"
-        color={useTheme().colors.primary}
-        aria-label={t('common.loading')}
-      />
+      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 // A dialog with a title, a scrolling body and a row of buttons. Android's back button closes it.
 
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
+import { useTranslation } from '../i18n';
 import { size, spacing } from '../theme';
 import ActionButton from './ActionButton';
 import { layout } from './layout';

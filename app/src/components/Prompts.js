@@ -1,8 +1,8 @@
 // Shows the app's one short message and its one question.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useTranslation } from '../i18n';
 import { dismissMessage, usePrompts } from '../stores/promptStore';
 import { size } from '../theme';
 import { layout } from './layout';

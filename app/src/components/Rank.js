@@ -2,10 +2,16 @@
 
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { cellCentre } from '@andon/core/places/cells';
 import { radius } from '../theme';
 import Text from './Text';
 
-export const PINNED_RANKS = 3;
+const PINNED_RANKS = 3;
+
+export const rankPins = (ranked) =>
+  ranked
+    .slice(0, PINNED_RANKS)
+    .map(({ cell }, n) => ({ ...cellCentre(cell), kind: 'rank', text: `${n + 1}` }));
 
 export default function Rank({ number }) {
   const [fill, tone] =

@@ -1,8 +1,8 @@
 // Lets the driver call a 500 m cell by a name of their own.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '@andon/core/vocabulary';
+import { useTranslation } from '../i18n';
 import { usePlaceNames } from '../stores/placeNames';
 import { renameCell } from '../stores/profileStore';
 import Field from './form/Field';

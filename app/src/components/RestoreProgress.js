@@ -1,8 +1,8 @@
 // How far a new phone has got with fetching the logbook.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '@andon/core/figures';
+import { useTranslation } from '../i18n';
 import { useSync } from '../stores/syncStore';
 import { spacing } from '../theme';
 import Meter from './Meter';

@@ -1,6 +1,6 @@
 // Tells the driver to operate the app only while stopped.
 
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import Notice from './Notice';
 
 export default function SafetyBanner() {

@@ -1,9 +1,10 @@
-// Text in a theme colour. `figures` sets it in tabular figures, which keep still as they change.
+// Text in one of the theme's sizes and colours. `figures` sets it in tabular figures, which keep
+// still as they change. Paper's own Text flattens its styles at every render, which shows when a
+// press redraws a hundred of them.
 
-import { Text as PaperText, useTheme } from 'react-native-paper';
-import { growsWithTextSize } from '../theme';
-
-export const LARGEST_TEXT_SCALE = 1.5;
+import { Text as PlainText } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { growsWithTextSize, LARGEST_TEXT_SCALE } from '../theme';
 
 export default function Text({
   variant = 'bodyMedium',
@@ -12,12 +13,11 @@ export default function Text({
   style,
   ...props
 }) {
-  const theme = useTheme();
+  const { type, inks } = useTheme();
   return (
-    <PaperText
-      variant={variant}
+    <PlainText
       maxFontSizeMultiplier={growsWithTextSize(variant) ? LARGEST_TEXT_SCALE : 1}
-      style={[{ color: theme.colors[tone] }, figures && theme.figures, style]}
+      style={[type[variant], inks[tone], figures && type.figures, style]}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja as jaDates } from 'date-fns/locale/ja';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { create } from 'zustand';
 import { startOfDate, wallClock } from '@andon/core/calendar';
 import en from './en/texts';
 import ja from './ja/texts';
@@ -15,8 +15,8 @@ export function resolveLanguage(choice) {
   return getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
 }
 
-i18next.use(initReactI18next).init({
-  lng: resolveLanguage('system'),
+i18next.init({
+  lng: 'en',
   resources: { en: { translation: en }, ja: { translation: ja } },
   initAsync: false,
   showSupportNotice: false,
@@ -24,13 +24,27 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export const { t, changeLanguage } = i18next;
-export const currentLanguage = () => i18next.language;
+// Most texts take no values, and looking them up again was a tenth of every redraw.
+function translationFor(language) {
+  const translate = i18next.getFixedT(language);
+  const plain = {};
+  return {
+    language,
+    t: (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key))),
+  };
+}
+
+// Gives { t, language }, and redraws the component when the language changes.
+export const useTranslation = create(() => translationFor(resolveLanguage('system')));
+
+export const t = (key, values) => useTranslation.getState().t(key, values);
+export const currentLanguage = () => useTranslation.getState().language;
+export const changeLanguage = (language) => useTranslation.setState(translationFor(language));
 
 // `pattern` names one of the patterns under common.dates.
 export const formatDate = (date, pattern = 'day') =>
   format(wallClock(startOfDate(date)), t(`common.dates.${pattern}`), {
-    locale: i18next.language === 'ja' ? jaDates : enUS,
+    locale: currentLanguage() === 'ja' ? jaDates : enUS,
   });
 
 export const formatPeriod = ({ from, to }, pattern = 'short') =>

@@ -8,13 +8,13 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { APP_NAME } from '../branding';
 import CrashGuard from '../components/CrashGuard';
 import { layout } from '../components/layout';
 import Prompts from '../components/Prompts';
+import { useTranslation } from '../i18n';
 import LaunchFailedScreen from '../screens/account/LaunchFailedScreen';
 import { afterPaint } from '../stores/afterPaint';
 import { useStage } from '../stores/stageStore';
@@ -31,7 +31,7 @@ const HOME_BUTTONS = 176;
 const FORM_BUTTON = 68;
 
 function Screens({ stage }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { dark, colors } = useTheme();
   const navigation = useNavigationContainerRef();
   const [routeName, setRouteName] = useState(STAGES[stage][0].name);
@@ -71,7 +71,7 @@ function Screens({ stage }) {
         () => ({ ...base, colors: { ...base.colors, background: colors.background } }),
         [base, colors.background],
       )}
-      documentTitle={{ formatter: (options) => `${options?.title} · ${APP_NAME[i18n.language]}` }}
+      documentTitle={{ formatter: (options) => `${options?.title} · ${APP_NAME[language]}` }}
       onReady={noteRoute}
       onStateChange={noteRoute}
     >
@@ -88,7 +88,7 @@ function Screens({ stage }) {
 
 export default function RootNavigator() {
   const stage = useStage();
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const { colors } = useTheme();
   // While launching, the splash screen's blue simply stays.
   const backgroundColor = stage === 'launching' ? colors.bar : colors.background;

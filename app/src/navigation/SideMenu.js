@@ -1,6 +1,5 @@
 // The side menu: a drawer on a phone, and a column that stays open on a wide screen.
 
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import BrandMark from '../components/BrandMark';
 import Glyph from '../components/Glyph';
 import Tap from '../components/Tap';
 import Text from '../components/Text';
+import { useTranslation } from '../i18n';
 import { useSession } from '../stores/sessionStore';
 import { radius, size, spacing } from '../theme';
 import { closeMenu, useMenu, useMenuPinned } from './menuState';

@@ -1,13 +1,13 @@
 // The count of records that have not reached the cloud. A tap says more.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Glyph from '../components/Glyph';
 import Notice from '../components/Notice';
 import Popup from '../components/Popup';
 import Tap from '../components/Tap';
 import Text from '../components/Text';
+import { useTranslation } from '../i18n';
 import { useSync } from '../stores/syncStore';
 import { size } from '../theme';
 

@@ -1,11 +1,11 @@
 // The app bar: the menu or a way back, the screen's title, and the sync badge.
 
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Appbar, useTheme } from 'react-native-paper';
 import IconTap from '../components/IconTap';
 import Text from '../components/Text';
+import { useTranslation } from '../i18n';
 import { spacing } from '../theme';
 import { openMenu, useMenuPinned } from './menuState';
 import SyncBadge from './SyncBadge';

@@ -1,6 +1,7 @@
 // All that `later` can load.
 
-import { lazy } from 'react';
+// Set up now, while the app is idle, instead of when the first list opens.
+import '@shopify/flash-list';
 
 export { default as CreditsScreen } from '../screens/about/CreditsScreen';
 export { default as PrivacyScreen } from '../screens/about/PrivacyScreen';
@@ -10,6 +11,7 @@ export { default as RenewSessionScreen } from '../screens/account/RenewSessionSc
 export { default as SignInScreen } from '../screens/account/SignInScreen';
 export { default as SignUpScreen } from '../screens/account/SignUpScreen';
 export { default as AnalysisScreen } from '../screens/analysis/AnalysisScreen';
+export { default as ExchangeScreen } from '../screens/exchange/ExchangeScreen';
 export { default as HistoryScreen } from '../screens/history/HistoryScreen';
 export { default as ProgressScreen } from '../screens/progress/ProgressScreen';
 export { default as BreakScreen } from '../screens/report/BreakScreen';
@@ -25,6 +27,3 @@ export { default as SetupScreen } from '../screens/setup/SetupScreen';
 export { default as LateReturnPopup } from '../screens/shift/LateReturnPopup';
 export { default as ShiftSheets } from '../screens/shift/sheets/ShiftSheets';
 export { default as SuggestionCard } from '../screens/shift/SuggestionCard';
-
-// The CSV code and its Japanese encoding tables are large, and seldom needed.
-export const ExchangeScreen = lazy(() => import('../screens/exchange/ExchangeScreen'));

@@ -2,12 +2,13 @@
 
 import { useEffect, useReducer } from 'react';
 import { currentAlerts, currentWeather, nextAlertChange } from '@andon/core/alerts/alertLine';
-import { MINUTE_MS } from '@andon/core/calendar';
+import { MINUTE_MS, SECOND_MS } from '@andon/core/calendar';
 import { createAccountStore } from './accountStore';
 import { edit } from './logbookStore';
 
 const useFeed = createAccountStore({
-  confirmed: false,
+  // Null until the feed has answered, or has had time to.
+  confirmed: null,
   alerts: [],
   weather: null,
   driverWeather: null,
@@ -28,7 +29,12 @@ export async function setWeather(weather) {
   }
 }
 
-export const distrustFeed = () => useFeed.setState({ confirmed: false });
+const distrustFeed = () => useFeed.setState({ confirmed: false });
+
+export function expectFeed() {
+  const timer = setTimeout(() => useFeed.getState().confirmed ?? distrustFeed(), 5 * SECOND_MS);
+  return () => clearTimeout(timer);
+}
 
 export function followAlerts(cloud) {
   // An unconfirmed snapshot proves nothing, so it does not replace the last known weather.
@@ -55,7 +61,7 @@ export function useAlertLine() {
   });
 
   return {
-    available: feed.confirmed,
+    available: feed.confirmed !== false,
     alerts: feed.confirmed ? currentAlerts(feed.alerts, now) : [],
     weather: currentWeather(reportsOf(feed), now),
   };

@@ -1,13 +1,13 @@
 // Theme, language and fonts. They follow the profile; until Setup has saved one, the choice
 // lives here.
 
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { changeLanguage, currentLanguage, resolveLanguage } from '../i18n';
-import { loadFaces, SYSTEM_FACES } from '../services/device/fonts';
 import { readTextScale } from '../services/device/textSize';
 import { buildTheme } from '../theme';
+import { loadFonts, useFaces } from './fontStore';
 import { isSetUp, saveProfile, useSettings } from './profileStore';
 import { useSession } from './sessionStore';
 
@@ -31,22 +31,16 @@ export function useAppearance() {
   const language = resolveLanguage(useAppearanceChoice('language'));
   const launched = useSession((state) => state.status !== 'launching');
   const systemTheme = useColorScheme();
-  const [faces, setFaces] = useState({});
+  const faces = useFaces(language);
 
   useLayoutEffect(() => {
     if (language !== currentLanguage()) changeLanguage(language);
   }, [language]);
 
   useEffect(() => {
-    if (!launched) return;
-    loadFaces(language).then(
-      (loaded) => setFaces((others) => ({ ...others, [language]: loaded })),
-      // The system's typeface stays.
-      () => {},
-    );
+    if (launched) loadFonts(language);
   }, [language, launched]);
 
   const isDark = (theme === 'system' ? systemTheme : theme) === 'dark';
-  const shownFaces = faces[language] ?? SYSTEM_FACES;
-  return useMemo(() => buildTheme(isDark, shownFaces, readTextScale()), [isDark, shownFaces]);
+  return useMemo(() => buildTheme(isDark, faces, readTextScale()), [isDark, faces]);
 }

@@ -1,6 +1,6 @@
 // What the dashboard needs from the phone and the logbook beyond the shift itself.
 
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { keepScreenAwake } from '../services/device/screenAwake';
 import { readHabit } from '../services/logbook/pressWrites';
 import { afterPaint } from './afterPaint';
@@ -16,13 +16,6 @@ export function useAwakeOnDuty() {
   useEffect(() => (wanted && onDuty ? keepScreenAwake() : undefined), [wanted, onDuty]);
 }
 
-// False while a component is first drawn, and true a moment later.
-export function useSettled() {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setSettled(true))), []);
-  return settled;
-}
-
 const NO_HABIT = { payment: 'cash', pickupFeeYen: 0 };
 
 // How the driver's last ride of this method was paid. It is read while the passenger is aboard,
@@ -31,11 +24,13 @@ export function useHabit(ride) {
   const [found, setFound] = useState({});
   const { id, method } = ride ?? {};
   useEffect(() => {
-    if (!id) return;
-    currentLogbook()
-      .read((reader) => readHabit(reader, method))
-      .catch(() => null)
-      .then((habit) => setFound({ id, habit: habit ?? NO_HABIT }));
+    if (!id) return undefined;
+    return afterPaint(() =>
+      currentLogbook()
+        .read((reader) => readHabit(reader, method))
+        .catch(() => null)
+        .then((habit) => setFound({ id, habit: habit ?? NO_HABIT })),
+    );
   }, [id, method]);
   return found.id === id ? found.habit : undefined;
 }

@@ -53,7 +53,11 @@ export function useLogbookQuery(read, ...args) {
     };
   }, [logbook, read, key, attempt]);
 
-  return { ...(answer.key === key && answer), retry: () => setAttempt(attempt + 1) };
+  return {
+    ...(answer.key === key && answer),
+    everAnswered: 'key' in answer,
+    retry: () => setAttempt(attempt + 1),
+  };
 }
 
 // Saves an edit and resolves to whether it was saved. With `doneText`, offers to undo it.

@@ -7,7 +7,7 @@ import { groupIntoReports } from '@andon/core/report/regroup';
 import { t } from '../i18n';
 import { newId } from '../services/ids';
 import { removeShift, writeCut, writeMerge, writeSplit } from '../services/logbook/reportWrites';
-import { readLogsBetween, readReportLogs } from '../services/logbook/shiftLogs';
+import { readReportLogs, readReportsBetween } from '../services/logbook/shiftLogs';
 import { currentLogbook, edit, useLogbookQuery } from './logbookStore';
 
 export { newId };
@@ -16,18 +16,13 @@ export { newId };
 const NEARBY_DAYS = 3;
 
 const readAround = (reader, from, to) =>
-  readLogsBetween(reader, plusDays(from, -NEARBY_DAYS), plusDays(to, NEARBY_DAYS));
+  readReportsBetween(reader, plusDays(from, -NEARBY_DAYS), plusDays(to, NEARBY_DAYS));
 
 export const useReport = (reportId) => useLogbookQuery(readReportLogs, reportId);
 
 // The month's reports and their neighbours, each whole.
-async function readReportsAround(reader, month) {
-  const reports = groupIntoReports(await readAround(reader, month, lastOfMonth(month)));
-  for (const edge of reports.length > 0 ? [0, reports.length - 1] : []) {
-    reports[edge] = await readReportLogs(reader, reports[edge][0].shift.reportId);
-  }
-  return reports;
-}
+const readReportsAround = async (reader, month) =>
+  groupIntoReports(await readAround(reader, month, lastOfMonth(month)));
 
 export const useReportsAround = (month) => useLogbookQuery(readReportsAround, month);
 

@@ -12,7 +12,7 @@ import {
 import { storageProblem } from '../services/logbook/storageProblem';
 import { emptyAccountStores } from './accountStore';
 import { afterPaint } from './afterPaint';
-import { loadDriverWeather } from './alertStore';
+import { expectFeed, loadDriverWeather } from './alertStore';
 import { currentLogbook, useLogbook } from './logbookStore';
 import { followSettings, isSetUp, useSettings } from './profileStore';
 import { dismissMessage } from './promptStore';
@@ -22,6 +22,9 @@ import { followTracking } from './trackingStore';
 
 // status is 'launching', 'signedOut', 'open' or 'failed'.
 export const useSession = create(() => ({ status: 'launching', account: null, problem: null }));
+
+// A driver often opens the app in order to press, and starting Firebase would hold that up.
+const FIRST_PRESS_MS = 1000;
 
 let stops = [];
 
@@ -34,7 +37,8 @@ function linkWhenLoaded(logbook, recountUnsent) {
     linked = true;
     stops.push(loaded.linkToCloud(logbook, recountUnsent));
   }
-  stops.push(afterPaint(link), onNetworkChange(link));
+  const delayMs = useSync.getState().profileFetched ? FIRST_PRESS_MS : 0;
+  stops.push(afterPaint(link, delayMs), expectFeed(), onNetworkChange(link));
 }
 
 export async function launch() {
@@ -48,10 +52,9 @@ export async function launch() {
     await followSettings(logbook);
     useSync.setState({ profileFetched: isSetUp(useSettings.getState()) });
     stops.push(await followShift(logbook), followTracking(logbook));
-    await loadDriverWeather(logbook);
-    const recountUnsent = await followUnsent(logbook);
     useSession.setState({ status: 'open' });
-    linkWhenLoaded(logbook, recountUnsent);
+    await loadDriverWeather(logbook);
+    linkWhenLoaded(logbook, await followUnsent(logbook));
   } catch (error) {
     useSession.setState({ status: 'failed', problem: storageProblem(error) });
   }

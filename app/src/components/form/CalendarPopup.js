@@ -2,7 +2,6 @@
 // in a browser have targets under 48 pt.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   dateOf,
@@ -12,7 +11,7 @@ import {
   plusMonths,
   weekdayOf,
 } from '@andon/core/calendar';
-import { formatDate } from '../../i18n';
+import { formatDate, useTranslation } from '../../i18n';
 import { Chip } from '../Choices';
 import { layout } from '../layout';
 import MonthSteps from '../MonthSteps';

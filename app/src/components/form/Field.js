@@ -2,8 +2,8 @@
 
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { radius, spacing } from '../../theme';
-import Text, { Caption, LARGEST_TEXT_SCALE } from '../Text';
+import { LARGEST_TEXT_SCALE, radius, spacing } from '../../theme';
+import Text, { Caption } from '../Text';
 
 // `button` sits inside the field, at its end.
 export default function Field({ label, hint, error, button, style, ...props }) {

@@ -3,8 +3,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { ask, dismissMessage } from '../../stores/promptStore';
 import { size } from '../../theme';
 import ActionButton from '../ActionButton';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import Choices from '../Choices';
 import { layout } from '../layout';
 import { SwitchRow } from '../SettingRows';
-import useTextScale from '../useTextScale';
+import { useLargeText } from '../useTextScale';
 import Field from './Field';
 
 export function TextEntry({ name, ...props }) {
@@ -42,7 +42,7 @@ export function SwitchEntry({ name, ...props }) {
 
 // Side by side, unless large text needs the whole width for each.
 export function Pair({ children }) {
-  if (useTextScale() > 1.15) return children;
+  if (useLargeText()) return children;
   return (
     <View style={layout.columns}>
       {Children.map(children, (child) => child && <View style={layout.fill}>{child}</View>)}

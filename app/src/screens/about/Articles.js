@@ -1,9 +1,9 @@
 // A page of short titled texts, kept whole in the translations.
 
-import { useTranslation } from 'react-i18next';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
+import { useTranslation } from '../../i18n';
 
 // `icons` lists the articles under `about.<page>`, in order, each with its icon.
 export default function Articles({ page, icons, children }) {

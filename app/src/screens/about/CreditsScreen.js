@@ -1,10 +1,10 @@
 // The app's version, and the data, typefaces and software that it is built on.
 
-import { useTranslation } from 'react-i18next';
 import manifest from '../../../package.json';
 import BrandMark from '../../components/BrandMark';
 import Panel from '../../components/Panel';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import Articles from './Articles';
 
 const ICONS = {

@@ -2,12 +2,12 @@
 // deletion that the stores ask for.
 
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import { useTypedForm } from '../../components/form/typedFields';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import Text, { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { deleteAccount } from '../../stores/accountActions';
 import { announce, ask } from '../../stores/promptStore';
 import { useSession } from '../../stores/sessionStore';

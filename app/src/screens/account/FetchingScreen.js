@@ -1,9 +1,9 @@
 // Shown after sign-in until the server has said whether this driver already has a profile.
 
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Page from '../../components/Page';
 import Placard from '../../components/Placard';
+import { useTranslation } from '../../i18n';
 import { signOut } from '../../stores/accountActions';
 import { workWithoutProfile } from '../../stores/stageStore';
 import { useSync } from '../../stores/syncStore';

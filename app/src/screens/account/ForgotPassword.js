@@ -2,10 +2,10 @@
 
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import ActionButton from '../../components/ActionButton';
 import Notice from '../../components/Notice';
+import { useTranslation } from '../../i18n';
 import { sendResetLink } from '../../stores/accountActions';
 import { email, showingRefusal } from './credentials';
 

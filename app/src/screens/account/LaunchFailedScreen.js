@@ -1,9 +1,9 @@
 // Shown when the phone's database cannot be opened.
 
 import { reloadAppAsync } from 'expo';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Placard from '../../components/Placard';
+import { useTranslation } from '../../i18n';
 import { closeSession, useSession } from '../../stores/sessionStore';
 
 // In a browser the database engine cannot recover from a failed start, so the app starts anew.

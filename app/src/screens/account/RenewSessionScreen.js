@@ -1,12 +1,12 @@
 // Asks for the password again after the Firebase session was lost. The logbook stays open.
 
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import { useTypedForm } from '../../components/form/typedFields';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { renewSession } from '../../stores/accountActions';
 import { useSession } from '../../stores/sessionStore';
 import { email, password, PasswordEntry, Refusal, showingRefusal } from './credentials';

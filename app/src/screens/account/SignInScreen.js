@@ -1,8 +1,8 @@
 // Sign-in with e-mail and password, with a way to reset the password or to sign up.
 
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import { useTypedForm } from '../../components/form/typedFields';
+import { useTranslation } from '../../i18n';
 import { enter } from '../../stores/accountActions';
 import { email, EmailEntry, password, PasswordEntry, Refusal, showingRefusal } from './credentials';
 import ForgotPassword from './ForgotPassword';

@@ -1,9 +1,9 @@
 // Creates an account.
 
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import { useTypedForm } from '../../components/form/typedFields';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { enter } from '../../stores/accountActions';
 import {
   email,

@@ -3,7 +3,6 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
@@ -12,12 +11,13 @@ import { layout } from '../../components/layout';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import SafetyBanner from '../../components/SafetyBanner';
+import { useTranslation } from '../../i18n';
 import { chooseAppearance } from '../../stores/appearanceStore';
 
 export default function WelcomePage({ form, children }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const navigation = useNavigation();
-  const otherLanguage = i18n.language === 'ja' ? 'en' : 'ja';
+  const otherLanguage = language === 'ja' ? 'en' : 'ja';
   return (
     <Page centred>
       <SafetyBanner />

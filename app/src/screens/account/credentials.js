@@ -2,12 +2,11 @@
 
 import { useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { TextEntry } from '../../components/form/inputs';
 import IconTap from '../../components/IconTap';
 import Notice from '../../components/Notice';
-import { t } from '../../i18n';
+import { t, useTranslation } from '../../i18n';
 
 export const NEW_PASSWORD_LENGTH = 8;
 

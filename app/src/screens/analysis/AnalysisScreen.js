@@ -1,7 +1,6 @@
 // Where waiting and cruising pay, which hours pay, and where the next fare comes quickly.
 
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { analyse } from '@andon/core/insight/analysis';
 import AdSlot from '../../components/AdSlot';
@@ -10,7 +9,8 @@ import { layout } from '../../components/layout';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Placard, { Unanswered } from '../../components/Placard';
-import useTextScale from '../../components/useTextScale';
+import { useLargeText } from '../../components/useTextScale';
+import { useTranslation } from '../../i18n';
 import { useLegs, useRecentSince } from '../../stores/legsStore';
 import { usePool } from '../../stores/poolStore';
 import { useDutyState, useToday } from '../../stores/shiftStore';
@@ -55,7 +55,7 @@ export default function AnalysisScreen() {
   // Never less than the recent year, which says whether the driver has enough rides of their own.
   const recent = useRecentSince();
   const query = useLegs(filter.fromDate > recent ? recent : filter.fromDate);
-  const tabStyle = [styles.tab, useTextScale() > 1.15 && styles.halfTab];
+  const tabStyle = [styles.tab, useLargeText() && styles.halfTab];
 
   if (useDutyState() === 'occupied') {
     return (

@@ -1,10 +1,10 @@
 // Asks for the first and the last date to analyse.
 
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import DateEntry, { typedDate } from '../../components/form/DateEntry';
 import { crossCheck, useTypedForm } from '../../components/form/typedFields';
 import Popup from '../../components/Popup';
+import { useTranslation } from '../../i18n';
 
 const inOrder = crossCheck(
   'toDate',

@@ -1,7 +1,6 @@
 // The filters, folded into one line that says what they are.
 
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { METHODS, WEATHERS } from '@andon/core/vocabulary';
@@ -11,7 +10,7 @@ import Glyph from '../../components/Glyph';
 import { layout } from '../../components/layout';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
-import { formatPeriod } from '../../i18n';
+import { formatPeriod, useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
 import DateRangePopup from './DateRangePopup';
 import { NO_CHOICES, PERIODS } from './filters';

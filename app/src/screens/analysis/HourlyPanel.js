@@ -1,10 +1,10 @@
 // Revenue per hour worked in each hour of the day, and the best hours with their ride counts.
 
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatCount, formatYen } from '@andon/core/figures';
 import BarChart from '../../components/BarChart';
 import Panel from '../../components/Panel';
+import { useTranslation } from '../../i18n';
 import RankedRow from './RankedRow';
 
 // A working day starts in the morning and runs past midnight.
@@ -34,7 +34,7 @@ export default function HourlyPanel({ result: { rows } }) {
           <RankedRow
             key={row.hour}
             number={n + 1}
-            title={t('common.range', { from: `${row.hour}:00`, to: `${row.hour + 1}:00` })}
+            title={t('insight.hourBand', { hour: row.hour })}
             details={detailOf(row)}
             figure={t('insight.perHour', { yen: formatYen(row.yenPerHour) })}
           />

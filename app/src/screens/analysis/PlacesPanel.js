@@ -1,7 +1,6 @@
 // A heat grid of 500 m cells with its legend, and the same cells as a ranked list.
 
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { formatYen } from '@andon/core/figures';
@@ -10,14 +9,18 @@ import ActionButton from '../../components/ActionButton';
 import { layout } from '../../components/layout';
 import AreaMap from '../../components/map/AreaMap';
 import Panel from '../../components/Panel';
-import { PINNED_RANKS } from '../../components/Rank';
+import { rankPins } from '../../components/Rank';
 import RenameCellPopup from '../../components/RenameCellPopup';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { radius } from '../../theme';
 import RankedRow from './RankedRow';
 
-const ROWS_AT_A_TIME = 10;
+const FIRST_ROWS = 5;
+const MORE_ROWS = 15;
+const FRAMED_ROWS = 10;
+const MOST_CELLS = 1500;
 
 // What a tab ranks by. The pool knows no gaps, so there the busiest cells stand in.
 function measureOf(t, tab, source) {
@@ -51,20 +54,31 @@ function Legend({ worst, best }) {
   );
 }
 
-export default function PlacesPanel({ tab, result: { source, rows, heat, legend } }) {
-  const { t, i18n } = useTranslation();
+const HeatMap = memo(function HeatMap({ result: { rows, heat } }) {
+  const { t, language } = useTranslation();
+  const focus = rows.slice(0, FRAMED_ROWS).map((row) => cellCentre(row.cell));
+  return (
+    <AreaMap
+      focus={focus}
+      pins={rankPins(rows)}
+      cells={heat.slice(0, MOST_CELLS)}
+      language={language}
+      accessibilityLabel={t('insight.heatMap')}
+      zoomLabels={{ in: t('insight.zoomIn'), out: t('insight.zoomOut') }}
+      style={layout.fill}
+    />
+  );
+});
+
+export default function PlacesPanel({ tab, result }) {
+  const { t } = useTranslation();
+  const { source, rows, legend } = result;
+  // The list answers first, and the map follows.
+  const mapped = useDeferredValue(result, null);
   const { nameCell } = usePlaceNames();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const [shown, setShown] = useState(FIRST_ROWS);
   const [renaming, setRenaming] = useState(null);
   const { title, field, format } = measureOf(t, tab, source);
-
-  const marks = useMemo(() => {
-    const focus = rows.slice(0, ROWS_AT_A_TIME).map((row) => cellCentre(row.cell));
-    const pins = focus
-      .slice(0, PINNED_RANKS)
-      .map((centre, n) => ({ ...centre, kind: 'rank', text: `${n + 1}` }));
-    return { focus, pins };
-  }, [rows]);
 
   const detailsOf = (row) => [
     tab === 'waiting' && t(`common.methodsShort.${row.method}`),
@@ -76,14 +90,7 @@ export default function PlacesPanel({ tab, result: { source, rows, heat, legend 
 
   return (
     <Panel title={t(`insight.titles.${title}`)}>
-      <AreaMap
-        {...marks}
-        cells={heat}
-        language={i18n.language}
-        accessibilityLabel={t('insight.heatMap')}
-        zoomLabels={{ in: t('insight.zoomIn'), out: t('insight.zoomOut') }}
-        style={styles.map}
-      />
+      <View style={styles.map}>{mapped && <HeatMap result={mapped} />}</View>
       <Legend worst={format(legend.worst)} best={format(legend.best)} />
       <View>
         {rows.slice(0, shown).map((row, n) => (
@@ -98,7 +105,7 @@ export default function PlacesPanel({ tab, result: { source, rows, heat, legend 
         ))}
       </View>
       {rows.length > shown && (
-        <ActionButton mode="tonal" onPress={() => setShown(shown + ROWS_AT_A_TIME)}>
+        <ActionButton mode="tonal" onPress={() => setShown(shown + MORE_ROWS)}>
           {t('insight.showMore')}
         </ActionButton>
       )}

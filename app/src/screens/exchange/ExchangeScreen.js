@@ -1,12 +1,12 @@
 // Brings a driver's past records in from CSV, and takes all of them out again.
 
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Meter from '../../components/Meter';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { exportAll } from '../../stores/exchangeActions';
 import { useDutyState } from '../../stores/shiftStore';
 import { useSync } from '../../stores/syncStore';

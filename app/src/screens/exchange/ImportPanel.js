@@ -2,7 +2,6 @@
 
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { formatCount, formatYen } from '@andon/core/figures';
 import ActionButton from '../../components/ActionButton';
 import FigureLine from '../../components/FigureLine';
@@ -12,7 +11,7 @@ import Meter from '../../components/Meter';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Text, { Caption } from '../../components/Text';
-import { formatPeriod } from '../../i18n';
+import { formatPeriod, useTranslation } from '../../i18n';
 import { importPreviewed, pickFile, previewFile } from '../../stores/exchangeActions';
 import { describeFailedSave } from '../../stores/logbookStore';
 import useJob from './useJob';

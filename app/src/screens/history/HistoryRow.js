@@ -1,6 +1,5 @@
 // One daily report in History, and under it Merge when the report before it is near enough.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf } from '@andon/core/calendar';
@@ -15,7 +14,7 @@ import { layout } from '../../components/layout';
 import Tag from '../../components/Tag';
 import Tap from '../../components/Tap';
 import Text, { Caption } from '../../components/Text';
-import { formatPeriod } from '../../i18n';
+import { formatPeriod, useTranslation } from '../../i18n';
 import { mergeReports } from '../../stores/reportStore';
 import { spacing } from '../../theme';
 

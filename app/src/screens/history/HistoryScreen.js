@@ -1,14 +1,14 @@
 // The daily reports, a month at a time, with Merge between two that may be joined.
 
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dateOf, dateOfShift, firstOfMonth } from '@andon/core/calendar';
 import { canMerge } from '@andon/core/report/regroup';
 import ActionButton from '../../components/ActionButton';
 import AdSlot from '../../components/AdSlot';
 import ListPage from '../../components/ListPage';
-import Placard, { Unanswered } from '../../components/Placard';
+import Placard, { Loading, Unanswered } from '../../components/Placard';
 import RestoreProgress from '../../components/RestoreProgress';
+import { useTranslation } from '../../i18n';
 import { useReportsAround } from '../../stores/reportStore';
 import { useDay } from '../../stores/shiftStore';
 import HistoryRow from './HistoryRow';
@@ -38,6 +38,7 @@ export default function HistoryScreen({ route, navigation }) {
   );
   const query = useReportsAround(month);
   const { items, logs } = useMemo(() => listMonth(query.data ?? [], month), [query.data, month]);
+  if (!query.everAnswered) return <Loading />;
 
   return (
     <ListPage

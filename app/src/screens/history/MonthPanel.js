@@ -1,6 +1,5 @@
 // The month that History shows, the way to the ones around it, and its totals.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatYen } from '@andon/core/figures';
 import { sum } from '@andon/core/lists';
@@ -8,6 +7,7 @@ import { logRevenueYen, logRideCount } from '@andon/core/shift/shiftLog';
 import Headline from '../../components/Headline';
 import MonthSteps from '../../components/MonthSteps';
 import Panel from '../../components/Panel';
+import { useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
 
 // `logs` is undefined while they are being read.

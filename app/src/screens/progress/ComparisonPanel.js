@@ -1,7 +1,6 @@
 // This pay month against the previous one and the same month last year: up to the same day,
 // with each month's total beside it.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { formatYen } from '@andon/core/figures';
@@ -10,6 +9,7 @@ import { layout } from '../../components/layout';
 import Panel from '../../components/Panel';
 import Tag from '../../components/Tag';
 import Text, { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 
 function Comparison({ title, earlier: { shifts, aheadYen, soFarYen, totalYen }, days }) {
   const { t } = useTranslation();

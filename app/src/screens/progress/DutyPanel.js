@@ -1,6 +1,5 @@
 // Hours on duty against the limits, for today's shift and for the month.
 
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HOUR_MS } from '@andon/core/calendar';
 import { formatHoursMinutes } from '@andon/core/figures';
@@ -12,6 +11,7 @@ import { layout } from '../../components/layout';
 import Meter from '../../components/Meter';
 import Panel from '../../components/Panel';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { useProfile } from '../../stores/profileStore';
 import { useToday } from '../../stores/shiftStore';

@@ -1,7 +1,6 @@
 // The pay estimate for this pay month, always with its working.
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatYen } from '@andon/core/figures';
 import { estimatePay } from '@andon/core/progress/pay';
@@ -9,7 +8,7 @@ import IconTap from '../../components/IconTap';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Text, { Caption } from '../../components/Text';
-import { formatPeriod } from '../../i18n';
+import { formatPeriod, useTranslation } from '../../i18n';
 import { useProfile } from '../../stores/profileStore';
 
 export default function PayPanel({ month }) {

@@ -1,15 +1,14 @@
 // Today's goal, the pay estimate, this month against earlier ones, the weeks and the hours.
 // Every figure is the driver's own.
 
-import { useTranslation } from 'react-i18next';
 import BarChart from '../../components/BarChart';
 import GoalFigures from '../../components/GoalFigures';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import { Unanswered } from '../../components/Placard';
 import RestoreProgress from '../../components/RestoreProgress';
-import { formatDate } from '../../i18n';
-import { useSettled } from '../../stores/dashboardHooks';
+import { formatDate, useTranslation } from '../../i18n';
+import { useSettled } from '../../stores/afterPaint';
 import { useProfile } from '../../stores/profileStore';
 import { useProgress } from '../../stores/progressStore';
 import { useToday } from '../../stores/shiftStore';

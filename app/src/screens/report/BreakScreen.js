@@ -1,7 +1,6 @@
 // Corrects a break or adds one by hand.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { newBreak } from '@andon/core/records/blanks';
 import { breakFields } from '@andon/core/records/schemas';
 import { breakSpot } from '@andon/core/report/rows';
@@ -15,6 +14,7 @@ import {
   useTypedForm,
 } from '../../components/form/typedFields';
 import Panel from '../../components/Panel';
+import { useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { deleteRow, newId, saveRow } from '../../stores/reportStore';
 import { clockText, settleTimes } from './rowForm';

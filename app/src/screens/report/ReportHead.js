@@ -1,7 +1,6 @@
 // The top of the daily report: its date and main figures, what needs attention, and printing.
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clockOf } from '@andon/core/calendar';
 import { formatHoursMinutes, formatKm, formatYen } from '@andon/core/figures';
@@ -15,7 +14,7 @@ import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Tag from '../../components/Tag';
 import { Caption } from '../../components/Text';
-import { formatPeriod } from '../../i18n';
+import { formatPeriod, useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { canSharePdf, printReport, shareReport } from '../../stores/printActions';
 import { cutShift, splitReport } from '../../stores/reportStore';

@@ -1,6 +1,5 @@
 // One row of the daily report: a ride, a break, Depart, Return or a day's total.
 
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf, dateOf } from '@andon/core/calendar';
@@ -18,7 +17,7 @@ import { layout } from '../../components/layout';
 import Tag from '../../components/Tag';
 import Tap from '../../components/Tap';
 import Text, { Caption } from '../../components/Text';
-import { formatDate } from '../../i18n';
+import { formatDate, useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { spacing } from '../../theme';
 

@@ -1,7 +1,6 @@
 // The daily report: the paper form's head, rows and foot. A tap on a row corrects it.
 
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { footGroups } from '@andon/core/report/lines';
 import { reportRows } from '@andon/core/report/rows';
@@ -11,8 +10,9 @@ import FigureLine from '../../components/FigureLine';
 import { layout } from '../../components/layout';
 import ListPage from '../../components/ListPage';
 import Panel from '../../components/Panel';
+import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
-import { useSettled } from '../../stores/dashboardHooks';
+import { useSettled } from '../../stores/afterPaint';
 import ReportHead from './ReportHead';
 import ReportRow from './ReportRow';
 import WithReport from './WithReport';

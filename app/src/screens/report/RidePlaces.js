@@ -1,7 +1,6 @@
 // A ride's pickup and drop-off: on the map where they were recorded, and as the driver names them.
 
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { cellOf } from '@andon/core/places/cells';
 import { dropOffSpot, pickupSpot } from '@andon/core/report/rows';
@@ -11,6 +10,7 @@ import IconTap from '../../components/IconTap';
 import AreaMap from '../../components/map/AreaMap';
 import Panel from '../../components/Panel';
 import RenameCellPopup from '../../components/RenameCellPopup';
+import { useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { radius } from '../../theme';
 
@@ -20,7 +20,7 @@ const STOPS = [
 ];
 
 export default function RidePlaces({ ride }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { nameSpot } = usePlaceNames();
   const [renaming, setRenaming] = useState(null);
   const pins = useMemo(
@@ -38,7 +38,7 @@ export default function RidePlaces({ ride }) {
         <CrashGuard part>
           <AreaMap
             pins={pins}
-            language={i18n.language}
+            language={language}
             accessibilityLabel={t('report.rideMap')}
             style={styles.map}
           />

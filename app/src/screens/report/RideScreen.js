@@ -1,7 +1,6 @@
 // Corrects a ride or adds one by hand. In a review, saving moves on to the next flagged ride.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { formatYen } from '@andon/core/figures';
 import { newRide } from '@andon/core/records/blanks';
@@ -32,7 +31,7 @@ import {
 import { METHOD_ICONS } from '../../components/icons';
 import Panel from '../../components/Panel';
 import { SwitchRow } from '../../components/SettingRows';
-import { t } from '../../i18n';
+import { t, useTranslation } from '../../i18n';
 import { deleteRow, newId, saveRow } from '../../stores/reportStore';
 import RidePlaces from './RidePlaces';
 import { clockText, settleTimes } from './rowForm';

@@ -1,9 +1,8 @@
 // In a merged report, asks which shift a new row belongs to.
 
-import { useTranslation } from 'react-i18next';
 import { clockOf, dateOfShift } from '@andon/core/calendar';
 import { ChoiceEntry } from '../../components/form/inputs';
-import { formatDate } from '../../i18n';
+import { formatDate, useTranslation } from '../../i18n';
 
 export default function ShiftChoice({ logs }) {
   const { t } = useTranslation();

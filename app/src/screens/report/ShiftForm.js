@@ -1,6 +1,5 @@
 // A shift's own items: its times, a total in place of rides, and the head of the paper report.
 
-import { useTranslation } from 'react-i18next';
 import { dateOfShift } from '@andon/core/calendar';
 import { shiftFields } from '@andon/core/records/schemas';
 import { hasTimes } from '@andon/core/report/rows';
@@ -28,6 +27,7 @@ import {
 import { WEATHER_ICONS } from '../../components/icons';
 import Panel from '../../components/Panel';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { findShiftClash, saveShift } from '../../stores/reportStore';
 import { clockText, refuse } from './rowForm';
 

@@ -1,7 +1,7 @@
 // Corrects or deletes one shift of a report.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { ask } from '../../stores/promptStore';
 import { deleteShift } from '../../stores/reportStore';
 import ShiftForm from './ShiftForm';

@@ -2,9 +2,9 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Placard, { Unanswered } from '../../components/Placard';
+import { useTranslation } from '../../i18n';
 import { useReport } from '../../stores/reportStore';
 
 export function Gone() {

@@ -1,11 +1,11 @@
 // Signing out, and the way to deleting the account.
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { forgetDeletedAccount, signOut } from '../../stores/accountActions';
 import { announce, ask } from '../../stores/promptStore';
 import { useSession } from '../../stores/sessionStore';

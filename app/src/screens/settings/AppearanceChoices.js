@@ -1,8 +1,8 @@
 // Theme and language. Each takes effect as it is tapped.
 
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES, THEMES } from '@andon/core/vocabulary';
 import Choices, { optionsFor } from '../../components/Choices';
+import { useTranslation } from '../../i18n';
 import { chooseAppearance, useAppearanceChoice } from '../../stores/appearanceStore';
 
 export default function AppearanceChoices() {

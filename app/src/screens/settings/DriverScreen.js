@@ -1,6 +1,5 @@
 // The name and car that head each new daily report, and the pattern that sets the duty limits.
 
-import { useTranslation } from 'react-i18next';
 import { DUTY_LIMITS } from '@andon/core/progress/dutyLimits';
 import { profileFields } from '@andon/core/records/schemas';
 import { WORK_PATTERNS } from '@andon/core/vocabulary';
@@ -10,6 +9,7 @@ import { ChoiceEntry, TextEntry } from '../../components/form/inputs';
 import { chosen, typedText } from '../../components/form/typedFields';
 import Panel from '../../components/Panel';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import useProfileForm from './useProfileForm';
 
 const fields = {

@@ -1,6 +1,5 @@
 // Edits one region's fare table, from a published tariff or figure by figure.
 
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { clockOf, instantOn } from '@andon/core/calendar';
 import { TARIFFS } from '@andon/core/fare/tariffs';
@@ -12,6 +11,7 @@ import { ChoiceEntry, ClockEntry, NumberEntry, Pair } from '../../components/for
 import { chosen, typedAmount, typedClock, useTypedForm } from '../../components/form/typedFields';
 import Panel from '../../components/Panel';
 import { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { fareTableOf, saveFareTable, useSettings } from '../../stores/profileStore';
 import { describeTariff, tariffOptions } from './tariffTexts';
 import WorkedFares, { EXAMPLE_DATE } from './WorkedFares';

@@ -1,9 +1,9 @@
 // The daily goal and the pay rate, as Setup and Settings both ask for them.
 
-import { useTranslation } from 'react-i18next';
 import { profileFields } from '@andon/core/records/schemas';
 import { NumberEntry, Pair, SwitchEntry } from '../../components/form/inputs';
 import { chosen, typedAmount } from '../../components/form/typedFields';
+import { useTranslation } from '../../i18n';
 
 export const goalAndRateFields = {
   dailyGoalYen: typedAmount(profileFields.dailyGoalYen),

@@ -1,6 +1,5 @@
 // The daily goal, and the terms that the pay estimate follows.
 
-import { useTranslation } from 'react-i18next';
 import { profileFields } from '@andon/core/records/schemas';
 import { PAY_THRESHOLD_KINDS } from '@andon/core/vocabulary';
 import { optionsFor } from '../../components/Choices';
@@ -8,6 +7,7 @@ import FormPage from '../../components/form/FormPage';
 import { ChoiceEntry, NumberEntry } from '../../components/form/inputs';
 import { chosen, typedAmount } from '../../components/form/typedFields';
 import Panel from '../../components/Panel';
+import { useTranslation } from '../../i18n';
 import GoalAndRateEntries, { goalAndRateFields } from './GoalAndRateEntries';
 import useProfileForm from './useProfileForm';
 

@@ -1,12 +1,12 @@
 // The secret mode switch, beside exactly what the pool is sent for each ride.
 
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import Panel from '../../components/Panel';
 import { SwitchRow } from '../../components/SettingRows';
 import Tag from '../../components/Tag';
 import Text, { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { saveProfile, useProfile } from '../../stores/profileStore';
 
 export default function PoolPanel() {

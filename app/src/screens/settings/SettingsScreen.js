@@ -1,6 +1,5 @@
 // Settings. Choices and switches save as they are tapped; figures have forms of their own.
 
-import { useTranslation } from 'react-i18next';
 import { formatYen } from '@andon/core/figures';
 import { REGIONS } from '@andon/core/vocabulary';
 import Choices, { optionsFor } from '../../components/Choices';
@@ -8,6 +7,7 @@ import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import SafetyBanner from '../../components/SafetyBanner';
 import { LinkRow, SwitchRow } from '../../components/SettingRows';
+import { useTranslation } from '../../i18n';
 import { fareTableOf, saveProfile, useSettings } from '../../stores/profileStore';
 import LocationSteps from '../setup/LocationSteps';
 import AccountPanel from './AccountPanel';

@@ -1,11 +1,11 @@
 // What the table being edited would charge for a few typical rides.
 
-import { useTranslation } from 'react-i18next';
 import { instantOn } from '@andon/core/calendar';
 import { computeFare } from '@andon/core/fare/fare';
 import { formatYen } from '@andon/core/figures';
 import FigureLine from '../../components/FigureLine';
 import Panel from '../../components/Panel';
+import { useTranslation } from '../../i18n';
 
 // Any date serves: a fare depends only on the time of day.
 export const EXAMPLE_DATE = '2026-01-01';

@@ -1,6 +1,5 @@
 // Explains what location is used for, then asks for it: "While using" first, then "Always".
 
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Glyph from '../../components/Glyph';
@@ -8,6 +7,7 @@ import { layout } from '../../components/layout';
 import LocationNotice from '../../components/LocationNotice';
 import Panel from '../../components/Panel';
 import Text, { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import {
   askAlways,
   askWhileUsing,

@@ -1,7 +1,6 @@
 // A new driver's first settings: region and tariff, goal and pay, theme, the pool, and location.
 
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TARIFFS } from '@andon/core/fare/tariffs';
 import { DEFAULT_PROFILE } from '@andon/core/records/blanks';
 import { REGIONS } from '@andon/core/vocabulary';
@@ -13,6 +12,7 @@ import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import SafetyBanner from '../../components/SafetyBanner';
 import Text, { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { signOut } from '../../stores/accountActions';
 import { useAppearanceChoice } from '../../stores/appearanceStore';
 import { saveSetup } from '../../stores/profileStore';

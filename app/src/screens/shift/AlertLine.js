@@ -1,8 +1,7 @@
 // One line for what may raise demand. It is large only for a severe alert, and shows the
 // weather when nothing is happening. A tap lists the alerts and sets the weather.
 
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf } from '@andon/core/calendar';
@@ -16,13 +15,14 @@ import Popup from '../../components/Popup';
 import Tag from '../../components/Tag';
 import Tap from '../../components/Tap';
 import Text, { Caption } from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { setWeather, useAlertLine } from '../../stores/alertStore';
 import { size, spacing } from '../../theme';
 
 const wordsOf = (alert, language) => (language === 'en' && alert.textEn) || alert.text;
 
 function AlertPopup({ alerts, weather, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   return (
     <Popup
       title={t('shift.alertsAndWeather')}
@@ -33,7 +33,7 @@ function AlertPopup({ alerts, weather, onClose }) {
         <View key={alert.id} style={layout.row}>
           <IconCircle name={ALERT_ICONS[alert.kind]} />
           <View style={layout.fill}>
-            <Text variant="titleSmall">{wordsOf(alert, i18n.language)}</Text>
+            <Text variant="titleSmall">{wordsOf(alert, language)}</Text>
             <Caption>
               {[alert.area, t('shift.until', { time: clockOf(alert.expiresAt) })]
                 .filter(Boolean)
@@ -53,8 +53,8 @@ function AlertPopup({ alerts, weather, onClose }) {
   );
 }
 
-export default function AlertLine() {
-  const { t, i18n } = useTranslation();
+export default memo(function AlertLine() {
+  const { t, language } = useTranslation();
   const { card, colors } = useTheme();
   const { available, alerts, weather } = useAlertLine();
   const [open, setOpen] = useState(false);
@@ -66,9 +66,7 @@ export default function AlertLine() {
     ? { icon: WEATHER_ICONS[weather], text: t(`common.weathers.${weather}`) }
     : { icon: 'weather-partly-cloudy', text: t('shift.setWeather') };
   const calm = available ? sky : { icon: 'broadcast-off', text: t('shift.infoUnavailable') };
-  const line = alert
-    ? { icon: ALERT_ICONS[alert.kind], text: wordsOf(alert, i18n.language) }
-    : calm;
+  const line = alert ? { icon: ALERT_ICONS[alert.kind], text: wordsOf(alert, language) } : calm;
   const lit = { backgroundColor: colors.lampContainer, borderColor: colors.lamp };
 
   return (
@@ -93,7 +91,7 @@ export default function AlertLine() {
       {open && <AlertPopup alerts={alerts} weather={weather} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { minHeight: size.shiftTarget, paddingHorizontal: spacing.md },

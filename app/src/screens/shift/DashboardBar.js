@@ -1,14 +1,15 @@
 // The dashboard's app bar: the cab's sign, and Return, as far from the main button as can be.
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { openBreak } from '@andon/core/shift/shiftLog';
 import ActionButton from '../../components/ActionButton';
 import Glyph from '../../components/Glyph';
 import Text from '../../components/Text';
-import useTextScale from '../../components/useTextScale';
+import { useLargeText } from '../../components/useTextScale';
+import { useTranslation } from '../../i18n';
 import TopBar from '../../navigation/TopBar';
 import { returnToDepot } from '../../stores/pressActions';
 import { ask } from '../../stores/promptStore';
@@ -26,7 +27,7 @@ function Sign({ state }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon, fill, tone } = SIGNS[state];
-  const variant = useTextScale() > 1.15 ? 'labelMedium' : 'titleLarge';
+  const variant = useLargeText() ? 'labelMedium' : 'titleLarge';
   return (
     <View style={[styles.sign, { backgroundColor: colors[fill], borderColor: colors.onBar }]}>
       <Glyph name={icon} tone={tone} />
@@ -37,7 +38,7 @@ function Sign({ state }) {
   );
 }
 
-export default function DashboardBar() {
+export default memo(function DashboardBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const duty = useDutyState();
@@ -72,7 +73,7 @@ export default function DashboardBar() {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   sign: {

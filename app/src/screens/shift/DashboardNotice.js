@@ -1,16 +1,16 @@
 // The one thing, if any, that most needs the driver's attention on the dashboard.
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import LocationNotice from '../../components/LocationNotice';
 import Notice from '../../components/Notice';
 import RestoreProgress from '../../components/RestoreProgress';
+import { useTranslation } from '../../i18n';
 import { useShift, useTrackedElsewhere } from '../../stores/shiftStore';
 import { useSync } from '../../stores/syncStore';
 import { recheckLocation, useLocationAccess, useTracking } from '../../stores/trackingStore';
 
-export default function DashboardNotice() {
+export default memo(function DashboardNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pressFailure = useShift((state) => state.pressFailure);
@@ -50,4 +50,4 @@ export default function DashboardNotice() {
     return <LocationNotice access={access} onDismiss={() => setWarned(true)} />;
   }
   return null;
-}
+});

@@ -1,6 +1,6 @@
 // The number that matters while no passenger is aboard: what is left to today's goal.
 
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { HOUR_MS } from '@andon/core/calendar';
 import { formatHoursMinutes } from '@andon/core/figures';
@@ -10,6 +10,8 @@ import { openBreak } from '@andon/core/shift/shiftLog';
 import GoalFigures from '../../components/GoalFigures';
 import Panel from '../../components/Panel';
 import Tag from '../../components/Tag';
+import { useLargeText } from '../../components/useTextScale';
+import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { useProfile } from '../../stores/profileStore';
 import { useShift } from '../../stores/shiftStore';
@@ -18,6 +20,7 @@ import { spacing } from '../../theme';
 function DutyTag({ log }) {
   const { t } = useTranslation();
   const now = useNow();
+  const cramped = useLargeText();
   const limitMs = DUTY_LIMITS[useProfile().workPattern].shiftHours * HOUR_MS;
   const rest = openBreak(log);
   if (rest) {
@@ -26,6 +29,7 @@ function DutyTag({ log }) {
   }
   const workedMs = dutyMs(log, now);
   const tint = workedMs > limitMs ? 'error' : workedMs > limitMs - HOUR_MS ? 'warning' : 'plain';
+  if (cramped && tint === 'plain') return null;
   return (
     <Tag tint={tint} icon={tint === 'plain' ? 'clock-outline' : 'clock-alert-outline'}>
       {formatHoursMinutes(workedMs)} / {formatHoursMinutes(limitMs)}
@@ -33,14 +37,14 @@ function DutyTag({ log }) {
   );
 }
 
-export default function GoalCard() {
+export default memo(function GoalCard() {
   const log = useShift((state) => state.log);
   return (
     <Panel style={styles.card}>
       <GoalFigures aside={log && <DutyTag log={log} />} />
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },

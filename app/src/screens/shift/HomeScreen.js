@@ -2,16 +2,17 @@
 // place in every state.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { returnLooksForgotten } from '@andon/core/shift/presses';
 import AdSlot from '../../components/AdSlot';
 import CrashGuard from '../../components/CrashGuard';
 import { layout } from '../../components/layout';
+import { useTranslation } from '../../i18n';
 import { later } from '../../navigation/later';
+import { useSettled } from '../../stores/afterPaint';
 import { useNow } from '../../stores/clock';
-import { useAwakeOnDuty, useSettled } from '../../stores/dashboardHooks';
+import { useAwakeOnDuty } from '../../stores/dashboardHooks';
 import { depart, passengerOff, takeOver } from '../../stores/pressActions';
 import { useDutyState, useShift, useTrackedElsewhere } from '../../stores/shiftStore';
 import { spacing } from '../../theme';
@@ -53,6 +54,7 @@ export default function HomeScreen() {
   const fareOpen = useShift((state) => state.fareSheet !== null);
   const [boardingWanted, setBoarding] = useState(false);
   if (boardingWanted && duty !== 'vacant') setBoarding(false);
+  const occupied = duty === 'occupied';
   const covered = boardingWanted || fareOpen;
   useAwakeOnDuty();
 
@@ -80,25 +82,27 @@ export default function HomeScreen() {
         <View style={[layout.wide, styles.dashboard, { marginBottom: bottom }]}>
           <View style={styles.readings}>
             <DashboardNotice />
-            <CrashGuard part key={duty === 'occupied'}>
-              {duty === 'occupied' ? (
-                <RideMeter />
-              ) : (
-                <>
-                  <AlertLine />
-                  <GoalCard />
-                  <CrashGuard part>{!fareOpen && <Suggestions />}</CrashGuard>
-                  <AdSlot placement="home" />
-                </>
-              )}
-            </CrashGuard>
+            <CrashGuard part>{occupied && <RideMeter />}</CrashGuard>
+            {/* Hidden, not unmounted: that makes Passenger off quicker. */}
+            <View style={[layout.stack, occupied && styles.hidden]}>
+              <CrashGuard part>
+                <AlertLine />
+                <GoalCard />
+              </CrashGuard>
+            </View>
+            {!occupied && !fareOpen && (
+              <CrashGuard part>
+                <Suggestions />
+                <AdSlot placement="home" />
+              </CrashGuard>
+            )}
           </View>
           <SideButtons />
           <MainButton label={t(`shift.presses.${press}`)} {...main} />
         </View>
       </View>
       <CrashGuard part>
-        <Overlays boarding={boardingWanted} onBoarding={setBoarding} />
+        {duty !== 'off' && <Overlays boarding={boardingWanted} onBoarding={setBoarding} />}
       </CrashGuard>
     </>
   );
@@ -106,6 +110,7 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   dashboard: { flex: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.sm, gap: spacing.sm },
+  hidden: { display: 'none' },
   // Wider than its column, so that clipping leaves the cards' shadows alone.
   readings: {
     flex: 1,

@@ -3,7 +3,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { HOUR_MS, clockOf, dateOf } from '@andon/core/calendar';
 import { instantAfter } from '@andon/core/report/typedTimes';
 import { lastPressAt } from '@andon/core/shift/shiftLog';
@@ -12,7 +11,7 @@ import { ClockEntry } from '../../components/form/inputs';
 import { crossCheck, typedClock, useTypedForm } from '../../components/form/typedFields';
 import Popup from '../../components/Popup';
 import Text from '../../components/Text';
-import { formatDate } from '../../i18n';
+import { formatDate, useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { lateReturn } from '../../stores/pressActions';
 import { useShift } from '../../stores/shiftStore';

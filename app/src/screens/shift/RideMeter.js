@@ -1,6 +1,6 @@
 // All that shows while a passenger is aboard: the running fare, the time and the distance.
 
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { SECOND_MS } from '@andon/core/calendar';
@@ -10,6 +10,7 @@ import { openRide } from '@andon/core/shift/shiftLog';
 import { layout } from '../../components/layout';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
+import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { fareTableOf, useSettings } from '../../stores/profileStore';
 import { useShift, useTrackedElsewhere } from '../../stores/shiftStore';
@@ -26,7 +27,7 @@ const Reading = ({ label, value, variant = 'displaySmall', style }) => (
   </View>
 );
 
-export default function RideMeter() {
+export default memo(function RideMeter() {
   const { t } = useTranslation();
   const now = useNow(SECOND_MS);
   const ride = useShift(({ log }) => log && openRide(log));
@@ -60,7 +61,7 @@ export default function RideMeter() {
       </View>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   meter: { flex: 1, justifyContent: 'space-evenly' },

@@ -1,7 +1,7 @@
 // The small buttons above the main one.
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MINUTE_MS, SECOND_MS, clockOf } from '@andon/core/calendar';
@@ -10,6 +10,8 @@ import Glyph from '../../components/Glyph';
 import { layout } from '../../components/layout';
 import Tap from '../../components/Tap';
 import Text from '../../components/Text';
+import { useLargeText } from '../../components/useTextScale';
+import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { endBreak, startBreak, undoPress } from '../../stores/pressActions';
 import { ask } from '../../stores/promptStore';
@@ -57,7 +59,7 @@ function UndoButton({ lastPress }) {
   );
 }
 
-export default function SideButtons() {
+export default memo(function SideButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -65,6 +67,7 @@ export default function SideButtons() {
   const elsewhere = useTrackedElsewhere();
   const { log, lastPress } = useShift();
   const resting = log !== null && openBreak(log) !== null;
+  const roomForFour = !useLargeText();
   const undoShown = log ? !elsewhere : lastPress !== null && now - lastPress.at < UNDO_RETURN_MS;
 
   const link = (icon, name, params) => (
@@ -79,7 +82,7 @@ export default function SideButtons() {
     <View style={layout.columns}>
       {undoShown && <UndoButton lastPress={lastPress} />}
       {duty === 'off' && link('book-open-variant', 'History')}
-      {duty === 'off' && !undoShown && link('map-search', 'Analysis')}
+      {duty === 'off' && (roomForFour || !undoShown) && link('map-search', 'Analysis')}
       {duty === 'off' && link('chart-bar', 'Progress')}
       {duty === 'vacant' && !elsewhere && (
         <SideButton
@@ -92,7 +95,7 @@ export default function SideButtons() {
       {duty === 'occupied' && <View style={styles.clearOfMainButton} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flex: 1, height: size.shiftTarget, alignItems: 'center', justifyContent: 'center' },

@@ -1,19 +1,18 @@
 // The three best places to find the next fare. The card takes the space that is left: when that
 // is short it drops the reasons, then the map.
 
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { formatKm, formatYen } from '@andon/core/figures';
-import { cellCentre } from '@andon/core/places/cells';
 import IconCircle from '../../components/IconCircle';
 import { layout } from '../../components/layout';
 import AreaMap from '../../components/map/AreaMap';
-import Rank from '../../components/Rank';
+import Rank, { rankPins } from '../../components/Rank';
 import Tag from '../../components/Tag';
 import Text, { Caption } from '../../components/Text';
 import useTextScale from '../../components/useTextScale';
+import { useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { useSuggestions } from '../../stores/suggestionStore';
 import { radius, spacing } from '../../theme';
@@ -57,16 +56,12 @@ function Suggestion({ suggestion, number, withReason, withSource }) {
 }
 
 function SuggestionMap({ suggestions, position }) {
-  const { t, i18n } = useTranslation();
-  const ranks = suggestions.map(({ cell }, n) => ({
-    ...cellCentre(cell),
-    kind: 'rank',
-    text: `${n + 1}`,
-  }));
+  const { t, language } = useTranslation();
+  const ranks = rankPins(suggestions);
   return (
     <AreaMap
       pins={position ? [{ ...position, kind: 'car' }, ...ranks] : ranks}
-      language={i18n.language}
+      language={language}
       accessibilityLabel={t('insight.suggestionMap')}
       style={styles.map}
     />
@@ -114,7 +109,7 @@ function Contents({ suggestions, position, height }) {
   );
 }
 
-export default function SuggestionCard() {
+export default memo(function SuggestionCard() {
   const { t } = useTranslation();
   const { card } = useTheme();
   const advice = useSuggestions();
@@ -133,7 +128,7 @@ export default function SuggestionCard() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },

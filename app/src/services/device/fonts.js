@@ -1,6 +1,7 @@
 // Loads the typefaces that ship with the app. The system's own stands in until then: the
 // Japanese one is 4.5 MB a weight, and must not delay the first screen.
 
+import Icons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
 
 const FILES = {
@@ -28,4 +29,9 @@ export async function loadFaces(language) {
   return Object.fromEntries(
     roles.map(([role, fontFamily]) => [role, { fontFamily, fontWeight: '400' }]),
   );
+}
+
+export async function loadIconFont() {
+  await Icons.loadFont();
+  return { fontFamily: Icons.getFontFamily(), glyphMap: Icons.glyphMap };
 }

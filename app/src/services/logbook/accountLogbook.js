@@ -6,6 +6,11 @@ import { readPreference, savePreference } from '../devicePreferences';
 import { newId } from '../ids';
 import { createLogbook } from './logbook';
 
+// A commit is one flush to disk, and survives a power cut. A browser has no shared memory, so it
+// allows the write-ahead log only under an exclusive lock.
+const DURABLE_AND_QUICK =
+  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
+
 const databaseName = (userId) => `logbook-${userId}.db`;
 const opened = new Map();
 
@@ -24,6 +29,7 @@ async function readDeviceId() {
 async function open(userId) {
   try {
     const database = await openDatabaseAsync(databaseName(userId));
+    await database.execAsync(DURABLE_AND_QUICK);
     return await createLogbook(database, { userId, deviceId: await readDeviceId() });
   } catch (error) {
     opened.delete(userId);

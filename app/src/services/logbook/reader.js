@@ -4,14 +4,16 @@ import { isLive } from '@andon/core/records/versions';
 
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+// One JSON text for all rows crosses from SQLite to JavaScript far faster than a row at a time.
+export const parseBodies = (concatenated) => JSON.parse(`[${concatenated ?? ''}]`);
+
 export function createReader(database, account) {
-  // One JSON text for all rows crosses from SQLite to JavaScript far faster than a row at a time.
   async function select(clauses, ...params) {
     const { bodies } = await database.getFirstAsync(
       `SELECT group_concat(body) AS bodies FROM (SELECT body FROM records ${clauses})`,
       params,
     );
-    return JSON.parse(`[${bodies ?? ''}]`);
+    return parseBodies(bodies);
   }
 
   const stored = (collection, ids) =>
@@ -35,9 +37,6 @@ export function createReader(database, account) {
         collection,
         JSON.stringify(parentIds),
       ),
-
-    between: (collection, from, until) =>
-      select('WHERE collection = ? AND at >= ? AND at < ?', collection, from, until),
 
     // Values that belong to this phone and are never synced.
     async getLocal(key) {

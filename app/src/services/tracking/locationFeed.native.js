@@ -4,7 +4,7 @@
 import { SECOND_MS } from '@andon/core/calendar';
 import { SAMPLE_MS } from '@andon/core/track/fixes';
 import * as Location from 'expo-location';
-import i18next from 'i18next';
+import { t } from '../../i18n';
 
 export const LOCATION_TASK = 'andon-shift-track';
 
@@ -19,8 +19,8 @@ export const startLocationFeed = () =>
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
-      notificationTitle: i18next.t('tracking.noticeTitle'),
-      notificationBody: i18next.t('tracking.noticeBody'),
+      notificationTitle: t('tracking.noticeTitle'),
+      notificationBody: t('tracking.noticeBody'),
     },
   });
 

@@ -1,6 +1,6 @@
 // The five ways a passenger is found. One tap saves the ride.
 
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { METHODS } from '@andon/core/vocabulary';
@@ -10,11 +10,12 @@ import { METHOD_ICONS } from '../../../components/icons';
 import { layout } from '../../../components/layout';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
+import { useTranslation } from '../../../i18n';
 import { passengerOn } from '../../../stores/pressActions';
 import { radius, size, spacing } from '../../../theme';
 import { singleTap } from '../singleTap';
 
-export default function BoardingMethods({ onClose }) {
+export default memo(function BoardingMethods({ onClose }) {
   const { t } = useTranslation();
   const backgroundColor = useTheme().colors.primaryContainer;
   return (
@@ -44,7 +45,7 @@ export default function BoardingMethods({ onClose }) {
       </ActionButton>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   method: {

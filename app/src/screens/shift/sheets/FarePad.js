@@ -1,7 +1,6 @@
 // The Fare sheet. The drop-off is already saved; this confirms or corrects what was paid.
 
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { likelyMeterReadings } from '@andon/core/fare/meterReadings';
 import { formatYen } from '@andon/core/figures';
@@ -17,7 +16,8 @@ import ActionButton from '../../../components/ActionButton';
 import { Chip } from '../../../components/Choices';
 import IconTap from '../../../components/IconTap';
 import Notice from '../../../components/Notice';
-import useTextScale from '../../../components/useTextScale';
+import { useLargeText } from '../../../components/useTextScale';
+import { useTranslation } from '../../../i18n';
 import { saveFare, skipFare, undoPress } from '../../../stores/pressActions';
 import { fareTableOf, useSettings } from '../../../stores/profileStore';
 import { useShift } from '../../../stores/shiftStore';
@@ -32,17 +32,14 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
   const { t } = useTranslation();
   const table = useSettings(fareTableOf);
   const pressFailure = useShift((state) => state.pressFailure);
-  const chipVariant = useTextScale() > 1.15 ? 'labelSmall' : 'labelLarge';
-  const [typed, setTyped] = useState(null);
+  const chipVariant = useLargeText() ? 'labelSmall' : 'labelLarge';
+  const [steps, addStep] = useReducer((earlier, step) => [...earlier, step], []);
   const [payment, setPayment] = useState(null);
   const [refused, setRefused] = useState(false);
 
-  // Until the driver types, the estimate follows the ride, which late fixes may still lengthen.
-  const entry = typed ?? startEntry(ride, habit.pickupFeeYen);
-  const onKey = useCallback(
-    (key) => setTyped((last) => pressKey(last ?? startEntry(ride, habit.pickupFeeYen), key)),
-    [ride, habit],
-  );
+  // The driver's steps are replayed over the estimate, which late fixes may still raise.
+  const entry = steps.reduce((last, step) => step(last), startEntry(ride, habit.pickupFeeYen));
+  const onKey = useCallback((key) => addStep((last) => pressKey(last, key)), []);
   const problem = entryProblem(entry);
   const message =
     refused && problem ? t(`fare.${problem.code}`, { max: formatYen(MAX_FARE_YEN) }) : pressFailure;
@@ -54,14 +51,14 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
 
   function save() {
     if (!problem) return saveFare(ride.id, { ...entry.amounts, payment: payment ?? habit.payment });
-    setTyped(chooseField(entry, problem.field));
+    addStep((last) => chooseField(last, problem.field));
     setRefused(true);
     return false;
   }
 
   // A sheet that the driver never touched confirms nothing, so that ride stays flagged.
   async function nextPassenger() {
-    if (await (typed || payment ? save() : skipFare())) onNextPassenger();
+    if (await (steps.length > 0 || payment ? save() : skipFare())) onNextPassenger();
   }
 
   const amountTab = (field, large) => (
@@ -70,7 +67,7 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
       yen={entry.amounts[field]}
       large={large}
       chosen={entry.field === field}
-      onPress={() => setTyped(chooseField(entry, field))}
+      onPress={() => addStep((last) => chooseField(last, field))}
     />
   );
   const chip = (text, chosen, onPress) => (
@@ -103,7 +100,7 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
         <View role="radiogroup" aria-label={t('fare.likelyAmounts')} style={styles.row}>
           {quickAmounts.map((yen) =>
             chip(formatYen(yen), yen === entry.amounts[entry.field], () =>
-              setTyped(setAmount(entry, yen)),
+              addStep((last) => setAmount(last, yen)),
             ),
           )}
         </View>

@@ -1,12 +1,12 @@
 // The Fare sheet's own large keypad.
 
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Glyph from '../../../components/Glyph';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
+import { useTranslation } from '../../../i18n';
 import { radius, size } from '../../../theme';
 
 const ROWS = [

@@ -1,5 +1,5 @@
-// A bottom sheet that stays mounted, so that it opens at once. A plain BottomSheet is used
-// because the modal form can stick after a quick dismiss.
+// A bottom sheet whose content is drawn ahead, unseen, so that it opens at once. A plain
+// BottomSheet is used because the modal form can stick after a quick dismiss.
 
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
@@ -9,6 +9,8 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../../components/layout';
 import { spacing } from '../../../theme';
+
+const BRISK = { duration: 100 };
 
 // Only the handle drags: a finger that slides on a key in a moving car must still press it.
 export default function Sheet({ open, label, height, onDismiss, children }) {
@@ -28,7 +30,7 @@ export default function Sheet({ open, label, height, onDismiss, children }) {
   // Once dragged away it goes back up unseen, ready for the next time.
   async function draggedAway() {
     if (open) await onDismiss();
-    sheet.current?.expand({ duration: 1 });
+    sheet.current?.expand();
   }
 
   return (
@@ -45,6 +47,7 @@ export default function Sheet({ open, label, height, onDismiss, children }) {
           snapPoints={[height + bottom]}
           topInset={top}
           animateOnMount={false}
+          animationConfigs={BRISK}
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           enablePanDownToClose
@@ -77,7 +80,7 @@ const Handle = () => (
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', width: '100%', height: '100%' },
-  away: { left: '-300%' },
+  away: { left: '-300%', visibility: 'hidden' },
   background: { borderTopLeftRadius: spacing.xl, borderTopRightRadius: spacing.xl },
   handle: { alignItems: 'center', padding: spacing.sm },
   grip: { width: 40, height: 4, borderRadius: 2 },
