@@ -13,6 +13,12 @@ const SERVICES = banned('/services/|^firebase', 'Screens reach services through 
 const VIEWS = banned('/(screens|components|navigation)/', 'Imports run from screens downward.');
 const STORES = banned('/stores/', 'A service does not know the stores.');
 
+const REACT_NATIVE_GLOBALS = {
+  process: 'readonly',
+  requestAnimationFrame: 'readonly',
+  cancelAnimationFrame: 'readonly',
+};
+
 const layer = (files, ...patterns) => ({
   files,
   ignores: ['**/*.test.js'],
@@ -48,7 +54,7 @@ export default [
     files: ['app/**', 'dev/**'],
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
-      globals: { ...globals['shared-node-browser'], ...globals.commonjs, process: 'readonly' },
+      globals: { ...globals['shared-node-browser'], ...globals.commonjs, ...REACT_NATIVE_GLOBALS },
     },
     rules: {
       'react/jsx-key': 'error',

@@ -5,7 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { act, create } from 'react-test-renderer';
 import App from './App';
-import { closeSession } from './src/stores/sessionStore';
+import { closeSession, launch } from './src/stores/sessionStore';
 import { useShift } from './src/stores/shiftStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -61,6 +61,7 @@ async function tap(words) {
 test('a shift is recorded with location denied, and Back closes a sheet on Android', async () => {
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');
   await AsyncStorage.setItem('account', JSON.stringify({ userId: 'driver' }));
+  await launch();
   app = await act(async () => create(<App />));
 
   await tap('Start working now');

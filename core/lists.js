@@ -12,3 +12,8 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+export const chunks = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, n) =>
+    items.slice(n * size, (n + 1) * size),
+  );

@@ -4,6 +4,7 @@
 import escapeHtml from 'escape-html';
 import { clockOf } from '../calendar.js';
 import { formatCount } from '../figures.js';
+import { chunks } from '../lists.js';
 import { footGroups, headLines, paymentText, reportPeriod } from './lines.js';
 import { breakSpot, departSpot, dropOffSpot, pickupSpot, reportRows, returnSpot } from './rows.js';
 import { reportTotals } from './totals.js';
@@ -26,6 +27,10 @@ const COLUMNS = {
   payment: 15,
   note: null,
 };
+// iOS does not repeat a table's head by itself, so each page gets a table of its own.
+const ROWS_ON_PAGE = 40;
+// A longer note gets a line of its own.
+const SHORT_NOTE_LENGTH = 12;
 const FIGURES = ['minutes', 'km', 'passengers', 'fare', 'pickupFee', 'toll'];
 
 const STYLE = `
@@ -35,14 +40,14 @@ const STYLE = `
   th, td { height: 4.4mm; padding: 0.2mm 0.6mm; border: 0.5pt solid #444; overflow-wrap: anywhere; }
   th, .break td { background: #eee; -webkit-print-color-adjust: exact; }
   th { font-weight: normal; }
+  body > table + table { break-before: page; }
   tr, footer { break-inside: avoid; }
   .title th { height: 8mm; border: 0; background: none; font-size: 13pt; font-weight: bold; }
   .title .left, footer th { text-align: left; }
   .figure { text-align: right; white-space: nowrap; }
   .depart td, .return td { font-weight: bold; }
   footer { display: flex; gap: 3mm; align-items: flex-start; margin-top: 3mm; font-size: 8.5pt; }
-  footer th { width: 62%; }
-  p { margin: 1mm 0 0; overflow-wrap: anywhere; }`;
+  footer th { width: 62%; }`;
 
 const cell = (tag, text, attributes = '') =>
   `<${tag} ${attributes}>${escapeHtml(text ?? '')}</${tag}>`;
@@ -88,10 +93,9 @@ const CELLS = {
   }),
 };
 
-// In the table's own head, so that it repeats on every page.
 function head(logs, { t, formatPeriod }) {
   const lines = headLines(logs, t);
-  const spans = [3, 2, 1, 1, 3, 4];
+  const spans = [2, 3, 1, 1, 3, 4];
   const threeLines = (from) =>
     tableRow(
       lines
@@ -116,12 +120,13 @@ function head(logs, { t, formatPeriod }) {
 }
 
 function bodyRow(row, words) {
-  const cells = CELLS[row.kind](row, words);
+  const { note = '', ...cells } = CELLS[row.kind](row, words);
+  const noteFits = note.length <= SHORT_NOTE_LENGTH;
+  const shown = { ...cells, note: noteFits ? note : '↓' };
   const figure = (column) => (FIGURES.includes(column) ? 'class="figure"' : '');
-  return tableRow(
-    Object.keys(COLUMNS).map((column) => cell('td', cells[column], figure(column))),
-    row.kind,
-  );
+  const line = Object.keys(COLUMNS).map((column) => cell('td', shown[column], figure(column)));
+  const noteLine = noteFits ? '' : tableRow([cell('td'), cell('td', note, 'colspan="13"')]);
+  return tableRow(line, row.kind) + noteLine;
 }
 
 function footTable({ lines }) {
@@ -136,18 +141,17 @@ export function paperReport(logs, words, now) {
   const widths = Object.values(COLUMNS).map((mm) =>
     mm ? `<col style="width: ${mm}mm">` : '<col>',
   );
+  const pages = chunks(reportRows(logs), ROWS_ON_PAGE).map((rows) =>
+    rows.map((row) => bodyRow(row, words)),
+  );
+  const page = (rows = []) =>
+    `<table>${widths.join('')}<thead>${head(logs, words)}</thead>${rows.join('')}</table>`;
   return `<!doctype html>
 <html lang="${words.language}">
 <meta charset="utf-8">
 ${cell('title', words.t('report.fileName', { date: reportPeriod(logs).from }))}
 <style>${STYLE}</style>
-<table>
-  ${widths.join('')}
-  <thead>${head(logs, words)}</thead>
-  <tbody>${reportRows(logs)
-    .map((row) => bodyRow(row, words))
-    .join('')}</tbody>
-</table>
+${pages.map(page).join('') || page()}
 <footer>${footGroups(reportTotals(logs, now), words.t).map(footTable).join('')}</footer>
 </html>`;
 }

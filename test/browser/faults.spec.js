@@ -22,7 +22,7 @@ test('on a full disk a press does not look saved, and works when tried again', a
   await phone.press('Passenger on');
   await phone.press('Cruising');
   await expect(phone.page.getByRole('alert')).toContainText(
-    "Not saved. The phone's storage may be full.",
+    "Not saved. The phone's storage is full.",
   );
   await expect(phone.text('Vacant')).toBeVisible();
 

@@ -16,7 +16,7 @@ import { layout } from '../components/layout';
 import Prompts from '../components/Prompts';
 import { useTranslation } from '../i18n';
 import LaunchFailedScreen from '../screens/account/LaunchFailedScreen';
-import { afterPaint } from '../stores/afterPaint';
+import { afterPaint, useSettled } from '../stores/afterPaint';
 import { useStage } from '../stores/stageStore';
 import { loadLaterParts } from './later';
 import { linkingFor } from './linking';
@@ -36,10 +36,14 @@ function Screens({ stage }) {
   const navigation = useNavigationContainerRef();
   const [routeName, setRouteName] = useState(STAGES[stage][0].name);
   const noteRoute = () => setRouteName(navigation.getCurrentRoute().name);
+  const launched = stage !== 'launching';
   const base = dark ? DarkTheme : DefaultTheme;
 
   // Fetched now, so that every screen still opens if the network drops later.
-  useEffect(() => afterPaint(() => loadLaterParts().catch(() => {})), []);
+  useEffect(
+    () => (launched ? afterPaint(() => loadLaterParts().catch(() => {})) : undefined),
+    [launched],
+  );
 
   const stack = useMemo(
     () => (
@@ -66,12 +70,15 @@ function Screens({ stage }) {
   return (
     <NavigationContainer
       ref={navigation}
-      linking={useMemo(() => linkingFor(stage), [stage])}
+      linking={useMemo(() => (launched ? linkingFor(stage) : undefined), [launched, stage])}
       theme={useMemo(
         () => ({ ...base, colors: { ...base.colors, background: colors.background } }),
         [base, colors.background],
       )}
-      documentTitle={{ formatter: (options) => `${options?.title} · ${APP_NAME[language]}` }}
+      documentTitle={{
+        enabled: launched,
+        formatter: (options) => `${options?.title} · ${APP_NAME[language]}`,
+      }}
       onReady={noteRoute}
       onStateChange={noteRoute}
     >
@@ -90,12 +97,13 @@ export default function RootNavigator() {
   const stage = useStage();
   const { language } = useTranslation();
   const { colors } = useTheme();
-  // While launching, the splash screen's blue simply stays.
-  const backgroundColor = stage === 'launching' ? colors.bar : colors.background;
+  // The database's thread needs this one free for a moment in order to start.
+  const started = useSettled(0);
+  const shown = stage in STAGES && (started || stage !== 'launching');
   return (
-    <View lang={language} style={[layout.fill, { backgroundColor }]}>
+    <View lang={language} style={[layout.fill, { backgroundColor: colors.background }]}>
       {stage === 'failed' && <LaunchFailedScreen />}
-      {stage in STAGES && <Screens key={stage} stage={stage} />}
+      {shown && <Screens key={stage} stage={stage} />}
     </View>
   );
 }

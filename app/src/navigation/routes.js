@@ -1,5 +1,6 @@
 // Every screen, with its URL. Only Home is in the start-up code; the rest load behind it.
 
+import { Loading } from '../components/Placard';
 import HomeScreen from '../screens/shift/HomeScreen';
 import { later } from './later';
 
@@ -13,6 +14,8 @@ const OPEN_TO_ALL = [
 
 // The first route of a stage is where it starts. `menuIcon` puts a route in the side menu.
 export const STAGES = {
+  // Only the app bar: drawing it readies the navigator while the database opens.
+  launching: [{ name: 'Launching', Screen: Loading }],
   signedOut: [route('SignIn', 'sign-in'), route('SignUp', 'sign-up'), ...OPEN_TO_ALL],
   fetching: [route('Fetching', 'fetching')],
   setup: [route('Setup', 'setup')],

@@ -2,17 +2,21 @@
 
 import { startTransition, useEffect, useState } from 'react';
 
-const SETTLE_MS = 150;
+const SETTLE_MS = 100;
 
 // Returns a function that cancels it.
 export function afterPaint(work, delayMs = SETTLE_MS) {
-  const timer = setTimeout(work, delayMs);
-  return () => clearTimeout(timer);
+  let timer;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work, delayMs)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
 }
 
 // False while a component is first drawn, and true a moment later.
-export function useSettled() {
+export function useSettled(delayMs) {
   const [settled, setSettled] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setSettled(true))), []);
+  useEffect(() => afterPaint(() => startTransition(() => setSettled(true)), delayMs), [delayMs]);
   return settled;
 }

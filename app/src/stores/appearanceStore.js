@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { changeLanguage, currentLanguage, resolveLanguage } from '../i18n';
 import { readTextScale } from '../services/device/textSize';
 import { buildTheme } from '../theme';
+import { afterPaint } from './afterPaint';
 import { loadFonts, useFaces } from './fontStore';
 import { isSetUp, saveProfile, useSettings } from './profileStore';
 import { useSession } from './sessionStore';
@@ -37,9 +38,10 @@ export function useAppearance() {
     if (language !== currentLanguage()) changeLanguage(language);
   }, [language]);
 
-  useEffect(() => {
-    if (launched) loadFonts(language);
-  }, [language, launched]);
+  useEffect(
+    () => (launched ? afterPaint(() => loadFonts(language), 0) : undefined),
+    [language, launched],
+  );
 
   const isDark = (theme === 'system' ? systemTheme : theme) === 'dark';
   return useMemo(() => buildTheme(isDark, faces, readTextScale()), [isDark, faces]);

@@ -78,7 +78,7 @@ export const passengerOff = () =>
   });
 
 export const saveFare = (rideId, fare) => press('saveFare', () => ({ rideId, fare }));
-export const skipFare = () => press('skipFare');
+export const skipFare = () => useShift.getState().fareSheet && press('skipFare');
 export const startBreak = () => press('startBreak');
 export const endBreak = () => press('endBreak');
 export const undoPress = () => commit(undoLastPress);

@@ -2,7 +2,7 @@
 
 import { defaultFareTable } from '@andon/core/fare/tariffs';
 import { DEFAULT_PROFILE } from '@andon/core/records/blanks';
-import { readProfile, writeProfile } from '../services/logbook/profile';
+import { profileFrom, writeProfile } from '../services/logbook/profile';
 import { dropPoolQueue } from '../services/pool/poolQueue';
 import { createAccountStore } from './accountStore';
 import { edit, mirror } from './logbookStore';
@@ -23,10 +23,10 @@ export const fareTableOf = ({ profile, fareTables }, region = profile.region) =>
   fareTables.find((table) => table.id === region) ?? defaultFareTable(region);
 
 async function readSettings(reader) {
-  const cellNames = await reader.all('cellNames');
+  const { profile, fareTables, cellNames } = await reader.allOf(COLLECTIONS);
   return {
-    profile: await readProfile(reader),
-    fareTables: await reader.all('fareTables'),
+    profile: profileFrom(profile),
+    fareTables,
     cellNames: Object.fromEntries(cellNames.map(({ id, name }) => [id, name])),
   };
 }

@@ -31,15 +31,14 @@ const SuggestionCard = later('SuggestionCard');
 // Suggestions are the heaviest part of the screen, so they follow a moment after the rest.
 const Suggestions = () => useSettled() && <SuggestionCard />;
 
-function Overlays({ boarding, onBoarding }) {
+function Overlays({ boarding, fareOpen, onBoarding }) {
   const now = useNow();
   const overdue = useShift(({ log }) => log !== null && returnLooksForgotten(log, now));
-  const fareOpen = useShift((state) => state.fareSheet !== null);
   const settled = useSettled();
   return (
     <>
       {(settled || boarding || fareOpen) && (
-        <ShiftSheets boarding={boarding} onBoarding={onBoarding} />
+        <ShiftSheets boarding={boarding} fareOpen={fareOpen} onBoarding={onBoarding} />
       )}
       {overdue && <LateReturnPopup />}
     </>
@@ -102,7 +101,9 @@ export default function HomeScreen() {
         </View>
       </View>
       <CrashGuard part>
-        {duty !== 'off' && <Overlays boarding={boardingWanted} onBoarding={setBoarding} />}
+        {duty !== 'off' && (
+          <Overlays boarding={boardingWanted} fareOpen={fareOpen} onBoarding={setBoarding} />
+        )}
       </CrashGuard>
     </>
   );

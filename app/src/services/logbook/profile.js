@@ -3,10 +3,12 @@
 
 import { DEFAULT_PROFILE } from '@andon/core/records/blanks';
 
-export async function readProfile(reader) {
-  const fields = await reader.all('profile');
-  return { ...DEFAULT_PROFILE, ...Object.fromEntries(fields.map(({ id, value }) => [id, value])) };
-}
+export const profileFrom = (fields) => ({
+  ...DEFAULT_PROFILE,
+  ...Object.fromEntries(fields.map(({ id, value }) => [id, value])),
+});
+
+export const readProfile = async (reader) => profileFrom(await reader.all('profile'));
 
 export const writeProfile = (writer, fields) =>
   writer.save(

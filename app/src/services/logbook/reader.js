@@ -30,6 +30,17 @@ export function createReader(database, account) {
     get: async (collection, id) => (await getMany(collection, [id]))[0] ?? null,
     all: async (collection) => (await select('WHERE collection = ?', collection)).filter(isLive),
 
+    // Several small collections in one query, as { collection: records }.
+    async allOf(collections) {
+      const columns = collections.map(
+        (name) => `(SELECT group_concat(body) FROM records WHERE collection = ?) AS ${name}`,
+      );
+      const found = await database.getFirstAsync(`SELECT ${columns}`, collections);
+      return Object.fromEntries(
+        collections.map((name) => [name, parseBodies(found[name]).filter(isLive)]),
+      );
+    },
+
     // The rides or breaks of shifts, or the shifts of reports.
     childrenOf: (collection, parentIds) =>
       select(

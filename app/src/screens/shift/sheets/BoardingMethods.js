@@ -1,6 +1,5 @@
 // The five ways a passenger is found. One tap saves the ride.
 
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { METHODS } from '@andon/core/vocabulary';
@@ -15,7 +14,7 @@ import { passengerOn } from '../../../stores/pressActions';
 import { radius, size, spacing } from '../../../theme';
 import { singleTap } from '../singleTap';
 
-export default memo(function BoardingMethods({ onClose }) {
+export default function BoardingMethods({ onDone }) {
   const { t } = useTranslation();
   const backgroundColor = useTheme().colors.primaryContainer;
   return (
@@ -31,7 +30,7 @@ export default memo(function BoardingMethods({ onClose }) {
       {METHODS.map((method) => (
         <Tap
           key={method}
-          onPress={singleTap(() => passengerOn(method).then(onClose))}
+          onPress={singleTap(() => passengerOn(method).then(onDone))}
           style={[styles.method, { backgroundColor }]}
         >
           <Glyph name={METHOD_ICONS[method]} size={36} tone="primary" />
@@ -40,12 +39,12 @@ export default memo(function BoardingMethods({ onClose }) {
           </Text>
         </Tap>
       ))}
-      <ActionButton mode="text" onPress={singleTap(onClose)} style={styles.cancel}>
+      <ActionButton mode="text" onPress={singleTap(onDone)} style={styles.cancel}>
         {t('common.cancel')}
       </ActionButton>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   method: {

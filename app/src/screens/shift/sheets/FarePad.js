@@ -13,26 +13,26 @@ import {
 } from '@andon/core/shift/fareEntry';
 import { MAX_FARE_YEN, PAYMENTS } from '@andon/core/vocabulary';
 import ActionButton from '../../../components/ActionButton';
-import { Chip } from '../../../components/Choices';
 import IconTap from '../../../components/IconTap';
 import Notice from '../../../components/Notice';
-import { useLargeText } from '../../../components/useTextScale';
-import { useTranslation } from '../../../i18n';
+import { t, useTranslation } from '../../../i18n';
 import { saveFare, skipFare, undoPress } from '../../../stores/pressActions';
 import { fareTableOf, useSettings } from '../../../stores/profileStore';
 import { useShift } from '../../../stores/shiftStore';
-import { size, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { singleTap } from '../singleTap';
 import AmountTab from './AmountTab';
+import ChipRow from './ChipRow';
 import Keypad from './Keypad';
 
 const USUAL_PICKUP_FEES = [0, 300, 400, 500];
+
+const paymentText = (payment) => t(`common.paymentsShort.${payment}`);
 
 export default function FarePad({ ride, travel, habit, onNextPassenger }) {
   const { t } = useTranslation();
   const table = useSettings(fareTableOf);
   const pressFailure = useShift((state) => state.pressFailure);
-  const chipVariant = useLargeText() ? 'labelSmall' : 'labelLarge';
   const [steps, addStep] = useReducer((earlier, step) => [...earlier, step], []);
   const [payment, setPayment] = useState(null);
   const [refused, setRefused] = useState(false);
@@ -70,17 +70,6 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
       onPress={() => addStep((last) => chooseField(last, field))}
     />
   );
-  const chip = (text, chosen, onPress) => (
-    <Chip
-      key={text}
-      variant={chipVariant}
-      chosen={chosen}
-      onPress={singleTap(onPress)}
-      style={styles.chip}
-    >
-      {text}
-    </Chip>
-  );
 
   return (
     <>
@@ -97,22 +86,22 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
       {message || quickAmounts.length === 0 ? (
         <Notice tint={message ? 'error' : 'info'}>{message ?? t('fare.noDistance')}</Notice>
       ) : (
-        <View role="radiogroup" aria-label={t('fare.likelyAmounts')} style={styles.row}>
-          {quickAmounts.map((yen) =>
-            chip(formatYen(yen), yen === entry.amounts[entry.field], () =>
-              addStep((last) => setAmount(last, yen)),
-            ),
-          )}
-        </View>
+        <ChipRow
+          label={t('fare.likelyAmounts')}
+          values={quickAmounts}
+          textOf={formatYen}
+          value={entry.amounts[entry.field]}
+          onChange={(yen) => addStep((last) => setAmount(last, yen))}
+        />
       )}
       <Keypad onKey={onKey} />
-      <View role="radiogroup" aria-label={t('fare.payment')} style={styles.row}>
-        {PAYMENTS.map((way) =>
-          chip(t(`common.paymentsShort.${way}`), way === (payment ?? habit.payment), () =>
-            setPayment(way),
-          ),
-        )}
-      </View>
+      <ChipRow
+        label={t('fare.payment')}
+        values={PAYMENTS}
+        textOf={paymentText}
+        value={payment ?? habit.payment}
+        onChange={setPayment}
+      />
       <View style={styles.row}>
         <ActionButton mode="text" onPress={singleTap(skipFare)} style={styles.action}>
           {t('fare.skip')}
@@ -134,7 +123,6 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  chip: { flexGrow: 1, minWidth: size.shiftTarget, height: size.shiftTarget, paddingHorizontal: 0 },
   action: { height: 64, minWidth: 64, paddingHorizontal: spacing.xs },
   next: { flex: 1 },
   save: { flex: 1 },

@@ -2,7 +2,7 @@
 // BottomSheet is used because the modal form can stick after a quick dismiss.
 
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
@@ -13,10 +13,49 @@ import { spacing } from '../../../theme';
 const BRISK = { duration: 100 };
 
 // Only the handle drags: a finger that slides on a key in a moving car must still press it.
-export default function Sheet({ open, label, height, onDismiss, children }) {
-  const { colors } = useTheme();
+const Slab = memo(function Slab({ label, height, onDraggedAway, Content, onDone }) {
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef(null);
+
+  // Once dragged away it goes back up unseen, ready for the next time.
+  async function goBackUp() {
+    await onDraggedAway();
+    sheet.current?.expand();
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={[height + bottom]}
+        topInset={top}
+        animateOnMount={false}
+        animationConfigs={BRISK}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enablePanDownToClose
+        onClose={goBackUp}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+      >
+        <View
+          role="dialog"
+          aria-label={label}
+          style={[layout.narrow, styles.body, { marginBottom: bottom }]}
+        >
+          <Content onDone={onDone} />
+        </View>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+});
+
+// `Content` is a component, not children, so that opening redraws nothing but the cover.
+export default function Sheet({ open, onDismiss, ...slab }) {
+  const backgroundColor = useTheme().colors.backdrop;
 
   useEffect(() => {
     if (!open || Platform.OS !== 'android') return undefined;
@@ -27,43 +66,9 @@ export default function Sheet({ open, label, height, onDismiss, children }) {
     return () => subscription.remove();
   }, [open, onDismiss]);
 
-  // Once dragged away it goes back up unseen, ready for the next time.
-  async function draggedAway() {
-    if (open) await onDismiss();
-    sheet.current?.expand();
-  }
-
   return (
-    <View
-      aria-hidden={!open}
-      style={[styles.cover, { backgroundColor: colors.backdrop }, !open && styles.away]}
-    >
-      <GestureHandlerRootView>
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          snapPoints={[height + bottom]}
-          topInset={top}
-          animateOnMount={false}
-          animationConfigs={BRISK}
-          enableDynamicSizing={false}
-          enableContentPanningGesture={false}
-          enablePanDownToClose
-          onClose={draggedAway}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-        >
-          <View
-            role="dialog"
-            aria-label={label}
-            style={[layout.narrow, styles.body, { marginBottom: bottom }]}
-          >
-            {children}
-          </View>
-        </BottomSheet>
-      </GestureHandlerRootView>
+    <View aria-hidden={!open} style={[styles.cover, { backgroundColor }, !open && styles.away]}>
+      <Slab onDraggedAway={onDismiss} {...slab} />
     </View>
   );
 }

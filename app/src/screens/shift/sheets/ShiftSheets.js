@@ -10,30 +10,46 @@ import BoardingMethods from './BoardingMethods';
 import FarePad from './FarePad';
 import Sheet from './Sheet';
 
-export default function ShiftSheets({ boarding, onBoarding }) {
-  const { t } = useTranslation();
+// Drawn while the passenger is still aboard.
+function FareOfRide({ onDone }) {
   const { log, fareSheet } = useShift();
-  const fareRide = log?.rides.find((ride) => ride.id === fareSheet?.rideId);
-  const ride = fareRide ?? (log && openRide(log));
+  const ride = log && (log.rides.find(({ id }) => id === fareSheet?.rideId) ?? openRide(log));
   const habit = useHabit(ride);
-  const cancelBoarding = useCallback(() => onBoarding(false), [onBoarding]);
+  return (
+    habit && (
+      <FarePad
+        key={ride.id}
+        ride={ride}
+        travel={fareSheet?.travel}
+        habit={habit}
+        onNextPassenger={onDone}
+      />
+    )
+  );
+}
 
+export default function ShiftSheets({ boarding, fareOpen, onBoarding }) {
+  const { t } = useTranslation();
+  const beginBoarding = useCallback(() => onBoarding(true), [onBoarding]);
+  const endBoarding = useCallback(() => onBoarding(false), [onBoarding]);
   return (
     <>
-      <Sheet open={boarding} label={t('shift.howFound')} height={540} onDismiss={cancelBoarding}>
-        <BoardingMethods onClose={cancelBoarding} />
-      </Sheet>
-      <Sheet open={Boolean(fareRide)} label={t('fare.fareYen')} height={700} onDismiss={skipFare}>
-        {habit && (
-          <FarePad
-            key={ride.id}
-            ride={ride}
-            travel={fareSheet?.travel}
-            habit={habit}
-            onNextPassenger={() => onBoarding(true)}
-          />
-        )}
-      </Sheet>
+      <Sheet
+        open={boarding}
+        label={t('shift.howFound')}
+        height={540}
+        Content={BoardingMethods}
+        onDone={endBoarding}
+        onDismiss={endBoarding}
+      />
+      <Sheet
+        open={fareOpen}
+        label={t('fare.fareYen')}
+        height={700}
+        Content={FareOfRide}
+        onDone={beginBoarding}
+        onDismiss={skipFare}
+      />
     </>
   );
 }
