@@ -1,4 +1,4 @@
-// The native configuration. A build without Firebase settings stops here.
+// The native configuration.
 
 const { version } = require('./package.json');
 const { APP_NAME, APP_SUBTITLE, BRAND_BLUE } = require('./src/branding');
@@ -9,10 +9,6 @@ const permissionTexts = {
 
 const APP_ID = 'app.andon.logbook';
 
-const missing = ['API_KEY', 'PROJECT_ID', 'APP_ID']
-  .map((name) => `EXPO_PUBLIC_FIREBASE_${name}`)
-  .filter((name) => !process.env[name]);
-
 const localised = (language) => ({
   ios: {
     CFBundleDisplayName: APP_NAME[language],
@@ -22,69 +18,61 @@ const localised = (language) => ({
   android: { app_name: APP_NAME[language] },
 });
 
-module.exports = () => {
-  if (missing.length > 0) {
-    throw new Error(
-      `Firebase settings are missing: ${missing.join(', ')}. Copy app/.env.example to app/.env ` +
-        'and fill it in, or run `npm start` to use the local emulators.',
-    );
-  }
-  const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
-  return {
-    name: APP_NAME.en,
-    description: APP_SUBTITLE.en,
-    slug: 'andon',
-    scheme: 'andon',
-    version,
-    orientation: 'portrait',
-    userInterfaceStyle: 'automatic',
-    icon: './assets/icon.png',
-    locales: { en: localised('en'), ja: localised('ja') },
-    ios: {
-      bundleIdentifier: APP_ID,
-      supportsTablet: true,
-      config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+module.exports = {
+  name: APP_NAME.en,
+  description: APP_SUBTITLE.en,
+  slug: 'andon',
+  scheme: 'andon',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: localised('en'), ja: localised('ja') },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    // Keeps tracks and records out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BRAND_BLUE,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-mono.png',
     },
-    android: {
-      package: APP_ID,
-      // Keeps tracks and records out of cloud backups.
-      allowBackup: false,
-      adaptiveIcon: {
-        backgroundColor: BRAND_BLUE,
-        foregroundImage: './assets/adaptive-icon.png',
-        monochromeImage: './assets/adaptive-icon-mono.png',
-      },
-      // expo-task-manager persists its jobs, and crashes on the first background fix without this.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-      ],
-    },
-    web: { favicon: './assets/favicon.png', themeColor: BRAND_BLUE },
-    extra: { hasGoogleMapsKey: Boolean(mapsKey) },
-    plugins: [
-      [
-        'expo-location',
-        {
-          locationWhenInUsePermission: permissionTexts.en.whileUsing,
-          locationAlwaysAndWhenInUsePermission: permissionTexts.en.always,
-          locationAlwaysPermission: false,
-          motionUsagePermission: false,
-          isIosBackgroundLocationEnabled: true,
-          isAndroidBackgroundLocationEnabled: true,
-          isAndroidForegroundServiceEnabled: true,
-        },
-      ],
-      ['expo-localization', { supportedLocales: ['en', 'ja'] }],
-      [
-        'expo-splash-screen',
-        { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_BLUE },
-      ],
-      ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    // expo-task-manager persists its jobs, and crashes on the first background fix without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
-  };
+  },
+  web: { favicon: './assets/favicon.png', themeColor: BRAND_BLUE },
+  extra: { hasGoogleMapsKey: Boolean(mapsKey) },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissionTexts.en.whileUsing,
+        locationAlwaysAndWhenInUsePermission: permissionTexts.en.always,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_BLUE },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+  ],
 };

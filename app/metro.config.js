@@ -1,6 +1,19 @@
-// Expo's bundler settings, with what the web database and a fast start need.
+// Expo's bundler settings, with what the web database and a fast start need. Every bundle is
+// made through this file, so a build without Firebase settings stops here.
 
 const { getDefaultConfig } = require('expo/metro-config');
+
+const missing = ['API_KEY', 'PROJECT_ID', 'APP_ID']
+  .map((name) => `EXPO_PUBLIC_FIREBASE_${name}`)
+  .filter((name) => !process.env[name]);
+
+if (missing.length > 0) {
+  console.error(
+    `Firebase settings are missing: ${missing.join(', ')}.\n` +
+      'Copy app/.env.example to app/.env and fill it in, or run `npm start` to use the emulators.',
+  );
+  process.exit(1);
+}
 
 const config = getDefaultConfig(__dirname);
 

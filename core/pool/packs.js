@@ -1,7 +1,7 @@
 // The few documents that every phone reads, each { builtAt, days, totals }. However much has been
 // published they stay within a fixed size, because thin entries are folded into coarser ones.
 
-import { sum } from '../lists.js';
+import { chunks, sum } from '../lists.js';
 import { decodeEntries, encodeEntries, entryOf, mergeEntries } from './entries.js';
 import { coarserKey } from './keys.js';
 import { daysCovered, widenPeriod } from './ledger.js';
@@ -53,10 +53,10 @@ export function createPacker() {
     finish(builtAt) {
       shrink();
       const entries = busiest(cells.flat());
-      return Array.from({ length: Math.ceil(entries.length / ENTRIES_PER_PACK) }, (_, n) => ({
+      return chunks(entries, ENTRIES_PER_PACK).map((pack) => ({
         builtAt,
         days: daysCovered(period),
-        totals: encodeEntries(entries.slice(n * ENTRIES_PER_PACK, (n + 1) * ENTRIES_PER_PACK)),
+        totals: encodeEntries(pack),
       }));
     },
   };

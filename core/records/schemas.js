@@ -21,7 +21,7 @@ import {
   WORK_PATTERNS,
 } from '../vocabulary.js';
 
-export const numberIn = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+const numberIn = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 export const integerIn = (min, max) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 export const textUpTo = (length) => v.pipe(v.string(), v.maxLength(length));
@@ -114,7 +114,7 @@ export const breakFields = {
   place: name,
 };
 
-export const reportFields = {
+const reportFields = {
   userId: recordId,
   date,
   shiftIds: recordIds,
@@ -137,7 +137,7 @@ export const fareTableFields = {
   discountAboveYen: rideYen,
 };
 
-export const cellNameFields = { name: v.pipe(name, v.minLength(1)) };
+const cellNameFields = { name: v.pipe(name, v.minLength(1)) };
 
 export const profileFields = {
   createdAt: instant,

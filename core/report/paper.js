@@ -12,30 +12,30 @@ import { minuteOf } from './typedTimes.js';
 
 // Each column's width in millimetres. The note takes what is left.
 const COLUMNS = {
-  number: 10,
+  number: 11,
   on: 9,
   off: 9,
   minutes: 7,
-  method: 13,
-  from: 35,
-  to: 35,
+  method: 14,
+  from: 33,
+  to: 33,
   km: 9,
   passengers: 6,
   fare: 12,
   pickupFee: 9,
   toll: 9,
-  payment: 15,
+  payment: 18,
   note: null,
 };
 // iOS does not repeat a table's head by itself, so each page gets a table of its own.
-const ROWS_ON_PAGE = 40;
+const ROWS_ON_PAGE = 38;
 // A longer note gets a line of its own.
 const SHORT_NOTE_LENGTH = 12;
 const FIGURES = ['minutes', 'km', 'passengers', 'fare', 'pickupFee', 'toll'];
 
 const STYLE = `
   @page { size: A4; margin: 10mm; }
-  body { margin: 0; color: #000; font: 7.5pt/1.2 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; }
+  body { margin: 0 1px; color: #000; font: 7.5pt/1.2 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { height: 4.4mm; padding: 0.2mm 0.6mm; border: 0.5pt solid #444; overflow-wrap: anywhere; }
   th, .break td { background: #eee; -webkit-print-color-adjust: exact; }

@@ -7,7 +7,7 @@ import { metresBetween } from './geometry.js';
 // At any longer spacing, a phone that gives no speed cuts winding streets short by over 3%.
 export const SAMPLE_MS = 3 * SECOND_MS;
 export const MAX_ACCURACY_M = 50;
-export const MAX_SPEED_MPS = 150 / 3.6;
+const MAX_SPEED_MPS = 150 / 3.6;
 
 const rounded = (value, scale) => Math.round(value * scale) / scale;
 

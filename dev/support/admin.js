@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { chunks } from '@andon/core/lists';
 import { DEFAULT_PROFILE, newReportFor } from '@andon/core/records/blanks';
 
 const BATCH_SIZE = 500;
@@ -30,9 +31,9 @@ export async function createDriver({ auth, db }, { login, profile, logs = [] }) 
       breaks,
     }).flatMap(([collection, records]) => records.map((record) => [collection, record]));
   });
-  while (documents.length > 0) {
+  for (const some of chunks(documents, BATCH_SIZE)) {
     const batch = db.batch();
-    for (const [collection, record] of documents.splice(0, BATCH_SIZE)) {
+    for (const [collection, record] of some) {
       const version = { editedAt: 1, deviceId: 'seed', updatedAt };
       batch.set(user.collection(collection).doc(record.id), { ...record, ...version });
     }

@@ -15,7 +15,7 @@ import { weatherAt } from './alertStore';
 import { currentLogbook, describeFailedSave } from './logbookStore';
 import { fareTableOf, useSettings } from './profileStore';
 import { useShift } from './shiftStore';
-import { askWhileUsing, useLocationAccess, useTracking } from './trackingStore';
+import { askIfUnasked, useTracking } from './trackingStore';
 
 const tracker = () => trackerFor(currentLogbook());
 
@@ -41,9 +41,6 @@ function pressOf(kind, more) {
 }
 
 const press = (kind, more) => commit(pressOf(kind, more));
-
-// A new phone never saw Setup, and "only this time" runs out.
-const askIfUnasked = () => useLocationAccess.getState().access === 'unasked' && askWhileUsing();
 
 export async function depart() {
   const { driverName, carNumber } = useSettings.getState().profile;

@@ -2,11 +2,13 @@
 
 import { create } from 'zustand';
 import { cellOf } from '@andon/core/places/cells';
+import { t } from '../i18n';
 import { onForeground } from '../services/device/wakeUps';
 import * as locationAccess from '../services/tracking/locationAccess';
 import { trackerFor } from '../services/tracking/tracker';
 import { createAccountStore } from './accountStore';
 import { currentLogbook } from './logbookStore';
+import { ask } from './promptStore';
 import { useShift } from './shiftStore';
 
 // More cells than a car crosses between two rides.
@@ -34,6 +36,21 @@ async function updateAccess(readAccess) {
 export const recheckLocation = () => updateAccess(locationAccess.readLocationAccess);
 export const askWhileUsing = () => updateAccess(locationAccess.askForegroundAccess);
 export const askAlways = () => updateAccess(locationAccess.askBackgroundAccess);
+
+// Both prompts in turn, with the explanation that the stores require before the second. A driver
+// may pass over them in Setup, and a new phone never sees Setup at all.
+export async function askIfUnasked() {
+  const accessIs = (access) => useLocationAccess.getState().access === access;
+  if (!accessIs('unasked')) return;
+  await askWhileUsing();
+  if (!canTrackInBackground || !accessIs('while_using')) return;
+  const question = {
+    title: t('location.title'),
+    body: t('location.explained'),
+    confirmLabel: t('location.askAlways'),
+  };
+  if (await ask(question)) await askAlways();
+}
 
 export const openLocationSettings = () =>
   locationAccess.openLocationSettings(useLocationAccess.getState().access);

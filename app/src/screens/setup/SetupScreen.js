@@ -16,6 +16,7 @@ import { useTranslation } from '../../i18n';
 import { signOut } from '../../stores/accountActions';
 import { useAppearanceChoice } from '../../stores/appearanceStore';
 import { saveSetup } from '../../stores/profileStore';
+import { askIfUnasked } from '../../stores/trackingStore';
 import AppearanceChoices from '../settings/AppearanceChoices';
 import GoalAndRateEntries, { goalAndRateFields } from '../settings/GoalAndRateEntries';
 import { describeTariff, tariffOptions } from '../settings/tariffTexts';
@@ -32,9 +33,9 @@ export default function SetupScreen() {
   const offered = TARIFFS.filter((preset) => preset.region === region);
   const tariff = offered.find((preset) => preset.id === tariffId) ?? offered[0];
 
-  const save = form.handleSubmit(({ tariffId, ...profile }) =>
-    saveSetup({ ...profile, theme, language }, tariff.table),
-  );
+  const save = form.handleSubmit(async ({ tariffId, ...profile }) => {
+    if (await saveSetup({ ...profile, theme, language }, tariff.table)) await askIfUnasked();
+  });
 
   return (
     <FormProvider {...form}>

@@ -7,7 +7,8 @@ const DOUBLE_TAP_RADIUS = 24;
 let last = { at: -Infinity };
 
 export const singleTap = (onPress) => (event) => {
-  const { pageX = 0, pageY = 0 } = event.nativeEvent;
+  // A press made with a keyboard has no place.
+  const { pageX = 0, pageY = 0 } = event.nativeEvent ?? {};
   const repeated =
     Math.abs(event.timeStamp - last.at) < DOUBLE_TAP_MS &&
     Math.hypot(pageX - last.pageX, pageY - last.pageY) < DOUBLE_TAP_RADIUS;

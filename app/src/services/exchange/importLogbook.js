@@ -3,6 +3,7 @@
 import { dateOf, dateOfShift, firstOfMonth, lastOfMonth, plusDays } from '@andon/core/calendar';
 import { idsToLookUp, planImport } from '@andon/core/exchange/plan';
 import { readLogbookFile } from '@andon/core/exchange/readLogbookFile';
+import { chunks } from '@andon/core/lists';
 import { readActiveLogs, readLogsBetween } from '../logbook/shiftLogs';
 import { createProgress, runInSteps } from './progress';
 
@@ -13,10 +14,7 @@ const PAGE_SIZE = 500;
 // From { rides: [...], … } to a list of [collection, page].
 const inPages = (lists) =>
   Object.entries(lists).flatMap(([collection, items]) =>
-    Array.from({ length: Math.ceil(items.length / PAGE_SIZE) }, (_, n) => [
-      collection,
-      items.slice(n * PAGE_SIZE, (n + 1) * PAGE_SIZE),
-    ]),
+    chunks(items, PAGE_SIZE).map((page) => [collection, page]),
   );
 
 // A shift that departed the day before or after can overlap one of the file's.

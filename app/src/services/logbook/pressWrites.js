@@ -8,7 +8,7 @@ import { undoChanges } from './undo';
 const KEY = 'dashboard';
 const NOTHING = { fareSheet: null, lastPress: null };
 
-export const readActiveLog = async (reader) => (await readActiveLogs(reader)).at(-1) ?? null;
+const readActiveLog = async (reader) => (await readActiveLogs(reader)).at(-1) ?? null;
 
 // A press can be undone only while no other phone or correction has moved the shift on.
 const outlineOf = (log) =>
