@@ -2,6 +2,7 @@
 // emulators, keeps their data between runs, and loads a demo driver.
 
 import { existsSync } from 'node:fs';
+import { cp } from 'node:fs/promises';
 import getPort from 'get-port';
 import { MINUTE_MS } from '@andon/core/calendar';
 import { buildPool } from '../functions/src/pool/build.js';
@@ -11,6 +12,9 @@ import { connectAdmin } from './support/admin.js';
 import { startEmulators } from './support/emulators.js';
 import { expo, settingsFor } from './support/expo.js';
 import { inLocal, inRoot } from './support/paths.js';
+
+// Expo serves extra files only from inside the app's folder. Git and release builds ignore this one.
+const PUBLIC_FOLDER = '.expo/public';
 
 async function startBackEnd() {
   console.log('Starting the Firebase emulators…');
@@ -41,11 +45,12 @@ async function start() {
   console.log(`
   App               http://localhost:${port}
   Drive simulator   http://localhost:${port}/drive.html
-  ${emulators ? `Demo driver       ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}` : 'Firebase project  from app/.env'}
+  ${emulators ? `Demo driver       ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}\n  Firestore         ${process.env.FIRESTORE_EMULATOR_HOST}, project demo-andon` : 'Firebase project  from app/.env'}
 `);
 
+  await cp(inRoot('dev/public'), inRoot('app', PUBLIC_FOLDER), { recursive: true });
   const server = expo(['start', '--port', port, ...process.argv.slice(2)], {
-    env: { EXPO_PUBLIC_FOLDER: '../dev/public', ...(emulators && settingsFor(emulators.env)) },
+    env: { EXPO_PUBLIC_FOLDER: PUBLIC_FOLDER, ...(emulators && settingsFor(emulators.env)) },
     stdio: 'inherit',
     reject: false,
   });
