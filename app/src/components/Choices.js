@@ -13,6 +13,7 @@ export function Chip({
   icon,
   role = 'radio',
   variant = 'labelLarge',
+  figures,
   style,
   children,
   ...props
@@ -27,7 +28,12 @@ export function Chip({
   return (
     <Tap role={role} style={[styles.chip, fill, style]} {...state} {...props}>
       {icon && <Glyph name={icon} size={20} tone={tone} />}
-      <Text variant={variant} tone={tone} style={[layout.shrink, layout.centredText]}>
+      <Text
+        variant={variant}
+        tone={tone}
+        figures={figures}
+        style={[layout.shrink, layout.centredText]}
+      >
         {children}
       </Text>
     </Tap>

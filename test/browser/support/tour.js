@@ -95,6 +95,9 @@ async function tourShift(phone, t, stop) {
   await phone.page.locator('button[aria-live]').click();
   await see('alerts', 'shift.weatherNow');
   await tap('common.close');
+  await tap('sync.synced');
+  await see('sync', 'sync.explained');
+  await tap('common.close');
   await press('shift.presses.startBreak');
   await tap('shift.presses.returnToDepot');
   await see('return-question', 'shift.returnTitle');

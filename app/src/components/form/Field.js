@@ -1,12 +1,13 @@
 // A text field with its label above and its hint or error below.
 
 import { StyleSheet, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { TextInput, useTheme } from 'react-native-paper';
 import { LARGEST_TEXT_SCALE, radius, spacing } from '../../theme';
 import Text, { Caption } from '../Text';
 
 // `button` sits inside the field, at its end.
 export default function Field({ label, hint, error, button, style, ...props }) {
+  const { fontSize } = useTheme().fonts.titleMedium;
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="labelMedium" tone="onSurfaceVariant">
@@ -18,6 +19,7 @@ export default function Field({ label, hint, error, button, style, ...props }) {
           aria-label={label}
           error={Boolean(error)}
           maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          style={{ fontSize }}
           outlineStyle={styles.outline}
           contentStyle={[styles.input, button && styles.besideButton]}
           {...props}

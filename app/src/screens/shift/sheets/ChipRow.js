@@ -7,14 +7,15 @@ import { useLargeText } from '../../../components/useTextScale';
 import { size } from '../../../theme';
 import { singleTap } from '../singleTap';
 
-export default memo(function ChipRow({ label, values, textOf, value, onChange }) {
-  const variant = useLargeText() ? 'labelSmall' : 'labelLarge';
+export default memo(function ChipRow({ label, values, textOf, figures, value, onChange }) {
+  const variant = useLargeText() ? 'labelSmall' : figures ? 'titleMedium' : 'labelLarge';
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {values.map((option, n) => (
         <Chip
           key={n}
           variant={variant}
+          figures={figures}
           chosen={option === value}
           onPress={singleTap(() => onChange(option))}
           style={styles.chip}

@@ -90,6 +90,7 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
           label={t('fare.likelyAmounts')}
           values={quickAmounts}
           textOf={formatYen}
+          figures
           value={entry.amounts[entry.field]}
           onChange={(yen) => addStep((last) => setAmount(last, yen))}
         />
@@ -124,6 +125,6 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   action: { height: 64, minWidth: 64, paddingHorizontal: spacing.xs },
-  next: { flex: 1 },
-  save: { flex: 1 },
+  next: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 2, minWidth: 104 },
 });

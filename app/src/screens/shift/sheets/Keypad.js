@@ -7,7 +7,7 @@ import Glyph from '../../../components/Glyph';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
 import { useTranslation } from '../../../i18n';
-import { radius, size } from '../../../theme';
+import { radius } from '../../../theme';
 
 const ROWS = [
   ['1', '2', '3'],
@@ -42,6 +42,13 @@ export default memo(function Keypad({ onKey }) {
 });
 
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: size.shiftTarget, flexDirection: 'row', gap: 6 },
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  // On a very short screen the keys give way, so that Save stays in reach.
+  row: { flex: 1, flexDirection: 'row', gap: 6 },
+  key: {
+    flex: 1,
+    minHeight: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
 });
