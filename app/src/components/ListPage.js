@@ -7,6 +7,9 @@ import { useSettled } from '../stores/afterPaint';
 import { spacing } from '../theme';
 import { layout } from './layout';
 
+// A screenful at once. By default the list draws two rows, measures them, and goes round again.
+const FIRST_DRAW = { initialDrawBatchSize: 7 };
+
 // Each item has a `key`, and a `kind` when rows differ in shape.
 export default function ListPage({ items, renderItem, header, footer }) {
   const { bottom } = useSafeAreaInsets();
@@ -16,6 +19,7 @@ export default function ListPage({ items, renderItem, header, footer }) {
         data={items}
         // The rows in sight come first.
         drawDistance={useSettled() ? undefined : 0}
+        overrideProps={FIRST_DRAW}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         maintainVisibleContentPosition={{ disabled: true }}

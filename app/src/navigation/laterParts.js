@@ -1,6 +1,7 @@
 // All that `later` can load.
 
-// Set up now, while the app is idle, instead of when the first list opens.
+// Set up now, while the app is idle, instead of at the first press or list.
+import '@andon/core/records/validation';
 import '@shopify/flash-list';
 
 export { default as CreditsScreen } from '../screens/about/CreditsScreen';

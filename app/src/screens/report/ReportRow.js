@@ -1,5 +1,6 @@
 // One row of the daily report: a ride, a break, Depart, Return or a day's total.
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf, dateOf } from '@andon/core/calendar';
@@ -87,7 +88,7 @@ const EventRow = ({ icon, title, detail, figure, onPress }) => (
   </Tap>
 );
 
-export default function ReportRow({ row: { kind, ride, number, rest, shift }, open }) {
+export default memo(function ReportRow({ row: { kind, ride, number, rest, shift }, open }) {
   const { t } = useTranslation();
   const { nameSpot } = usePlaceNames();
   if (ride)
@@ -120,7 +121,7 @@ export default function ReportRow({ row: { kind, ride, number, rest, shift }, op
   const onPress = () =>
     rest ? open('Break', { breakId: rest.id }) : open('Shift', { shiftId: shift.id });
   return <EventRow {...describe()} onPress={onPress} />;
-}
+});
 
 const styles = StyleSheet.create({
   ride: { padding: spacing.md, paddingBottom: spacing.sm, gap: spacing.xs },

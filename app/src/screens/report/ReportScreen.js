@@ -1,6 +1,6 @@
 // The daily report: the paper form's head, rows and foot. A tap on a row corrects it.
 
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { footGroups } from '@andon/core/report/lines';
 import { reportRows } from '@andon/core/report/rows';
@@ -61,7 +61,10 @@ function Report({ logs, open }) {
 
 export default function ReportScreen({ route, navigation }) {
   const { reportId } = route.params;
-  const open = (screen, params) => navigation.navigate(screen, { reportId, ...params });
+  const open = useCallback(
+    (screen, params) => navigation.navigate(screen, { reportId, ...params }),
+    [navigation, reportId],
+  );
   return (
     <WithReport reportId={reportId}>{(logs) => <Report logs={logs} open={open} />}</WithReport>
   );

@@ -68,7 +68,7 @@ function SuggestionMap({ suggestions, position }) {
   );
 }
 
-function Contents({ suggestions, position, height }) {
+const Contents = memo(function Contents({ suggestions, position, height }) {
   const { t } = useTranslation();
   const scale = useTextScale();
   const room = height - 2 * spacing.sm;
@@ -107,7 +107,7 @@ function Contents({ suggestions, position, height }) {
       </View>
     </>
   );
-}
+});
 
 export default memo(function SuggestionCard() {
   const { t } = useTranslation();
