@@ -1,6 +1,7 @@
-// Stands in for react-native and expo-location in the tracking benchmark, which feeds the fixes.
+// Stands in for the phone's own modules in the tracking benchmark, which feeds the fixes.
 
 export const Platform = { OS: 'android' };
+export const getLocales = () => [{}];
 export const Accuracy = {};
 export const ActivityType = {};
 export const startLocationUpdatesAsync = async () => {};

@@ -43,6 +43,12 @@ test('2: 2,000 m costs ¥900 at 14:00 and ¥1,080 at 23:00', async ({ newDriver 
   await phone.drive(0);
   await phone.ride(2000);
   await expect(phone.choice('Fare ¥1,080')).toBeVisible();
+
+  await test.step("the meter's own reading is one more tap", async () => {
+    await phone.choice('¥1,100').click();
+    await phone.press('Save');
+    await expect(phone.text('¥2,000 / ¥60,000')).toBeVisible();
+  });
 });
 
 test('3 and 4: a corrected fare, a pickup fee in revenue, and a toll outside it', async ({

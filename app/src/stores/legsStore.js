@@ -2,7 +2,14 @@
 // month at a time, in the background, and only as far back as a screen asks.
 
 import { useEffect, useMemo } from 'react';
-import { dateOf, dateOfShift, firstOfMonth, lastOfMonth, plusMonths } from '@andon/core/calendar';
+import {
+  dateOf,
+  dateOfShift,
+  firstOfMonth,
+  lastOfMonth,
+  plusMonths,
+  startOfDate,
+} from '@andon/core/calendar';
 import { legsOf } from '@andon/core/insight/legs';
 import { readFirstInstant, readLogsBetween, readShiftLogs } from '../services/logbook/shiftLogs';
 import { createAccountStore } from './accountStore';
@@ -13,10 +20,12 @@ import { loadKeptPool } from './poolStore';
 import { useDay } from './shiftStore';
 
 const SHIFTS_AT_A_TIME = 15;
-const THE_BEGINNING = '0000-00-00';
+const THE_BEGINNING = '1970-01-01';
 
 // `legs` is complete from the date `from` on.
 const useLoaded = createAccountStore({ legs: null, from: null, error: null });
+
+const timeOf = (record) => record?.departAt ?? record?.onAt ?? record?.startAt;
 
 const shiftIdsOf = ({ collection, id, before, after }) =>
   collection === 'shifts' ? [id] : [before?.shiftId, after?.shiftId].filter(Boolean);
@@ -37,8 +46,8 @@ function createLoader(logbook) {
       keep(await logbook.read((reader) => readLogsBetween(reader, month, lastOfMonth(month))));
       from = month;
     }
-    // Anything older that arrives later comes in as a change.
-    if (from > wanted) from = THE_BEGINNING;
+    // There is nothing older yet. What arrives later comes in as a change.
+    if (from > wanted) from = firstOfMonth(wanted);
   }
 
   async function takeInChanges() {
@@ -64,7 +73,11 @@ function createLoader(logbook) {
   });
 
   logbook.subscribe((changes) => {
-    for (const id of changes.flatMap(shiftIdsOf)) changed.add(id);
+    const since = startOfDate(from);
+    const recent = changes.filter(
+      ({ before, after }) => timeOf(before) >= since || timeOf(after) >= since,
+    );
+    for (const id of recent.flatMap(shiftIdsOf)) changed.add(id);
     if (changed.size > 0) afterPaint(update);
   });
   // Without its kept copy of the pool, the app advises from the driver's own records alone.

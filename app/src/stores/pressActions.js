@@ -92,8 +92,9 @@ export const returnToDepot = () =>
   });
 
 // The phone went on being tracked after the real Return, so only the travel until then counts.
+// A phone that did not track the shift has none, and keeps the saved distance.
 export const lateReturn = (returnAt) =>
   press('lateReturn', (log) => ({
     returnAt,
-    distanceM: log && tracker().shiftDistanceAt(returnAt),
+    distanceM: tracker().shiftDistanceAt(returnAt) || log?.shift.distanceM,
   }));
