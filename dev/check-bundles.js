@@ -26,6 +26,9 @@ for (const platform of ['ios', 'android', 'web']) {
     .flatMap((map) => JSON.parse(map).sources)
     .filter((source) => !source.includes('node_modules'));
 
+  const keepsSession =
+    platform === 'web' || maps.some((map) => map.includes('@firebase/auth/dist/rn/'));
+  assert(keepsSession, `${platform} lacks Firebase Auth's React Native persistence.`);
   const twin = platform === 'web' ? 'web' : 'native';
   assert(
     own.some((source) => source.endsWith(`backgroundTask.${twin}.js`)),

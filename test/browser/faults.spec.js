@@ -30,6 +30,12 @@ test('on a full disk a press does not look saved, and works when tried again', a
   await phone.board();
   await expect(phone.page.getByRole('alert')).toBeHidden();
   await expect.poll(() => stored('rides')).toMatchObject([{ method: 'stand' }]);
+  await phone.visit();
+  await expect(phone.button('Undo: Passenger on')).toBeVisible();
+  // expo-sqlite's worker also prints the browser's refusal.
+  expect(new Set(phone.errors.splice(0))).toEqual(
+    new Set(['No space available for this operation']),
+  );
 });
 
 test('a malformed record from the server is set aside, and the others still arrive', async ({

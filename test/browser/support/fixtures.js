@@ -26,7 +26,7 @@ export const test = base.extend({
     await use(async ({ realLocation, ...options } = {}) => {
       const context = await browser.newContext({ ...PHONE, ...options });
       contexts.push(context);
-      context.on('weberror', (event) => errors.push(event.error().stack));
+      context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
       context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
       const phone = await openPhone(context, { realLocation });
       await phone.visit();
