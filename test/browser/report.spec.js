@@ -232,3 +232,20 @@ test('a spreadsheet is imported once, and an export carries it to another accoun
     .poll(() => stored('rides'))
     .toContainEqual(expect.objectContaining({ fareYen: 3300, note: '=1+1' }));
 });
+
+test('empty or unreadable entries in the ride and shift forms each get their message', async ({
+  newDriver,
+}) => {
+  const { phone } = await openReport(newDriver, day('2026-03-10', [{ fareYen: 1000 }]));
+  const messages = phone.page.getByRole('alert');
+  await phone.tap('Add ride');
+  await phone.fill({ 'Distance (km)': 'far' });
+  await phone.tap('Save');
+  await expect(messages).toHaveText([/a time/, /a time/, /from 0 to 200,000/, /kilometres/]);
+  await phone.tap('Back');
+  await phone.answer('Discard');
+  await phone.tap('Details');
+  await phone.fill({ Date: '2026-02-30', 'Return time': '', 'Odometer at Depart': '-1' });
+  await phone.tap('Save');
+  await expect(messages).toHaveText([/a date/, /a time/, /from 0 to 9,999,999/]);
+});

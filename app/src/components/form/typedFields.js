@@ -8,7 +8,8 @@ import { formatCount } from '@andon/core/figures';
 import { parseAmount, parseClockMinutes } from '@andon/core/typed';
 import { t } from '../../i18n';
 
-const stepOf = (schema, type) => (schema.wrapped ?? schema).pipe.find((step) => step.type === type);
+const stepsOf = (schema) => (schema.wrapped ?? schema).pipe?.flatMap(stepsOf) ?? [schema];
+const stepOf = (schema, type) => stepsOf(schema).find((step) => step.type === type);
 
 function amountMessage(schema) {
   const [min, max] = ['min_value', 'max_value'].map((type) =>
