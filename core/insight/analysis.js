@@ -7,7 +7,7 @@ import { pooledFigures } from './pooledFigures.js';
 import { ridesIn } from './totals.js';
 
 const MIN_OWN_RIDES = 10;
-const MIN_SAMPLES = 3;
+export const MIN_SAMPLES = 3;
 
 const WAITING_METHODS = METHODS.filter((method) => method !== 'cruise');
 const LEVEL_STARTS = [0.2, 0.4, 0.6, 0.8];

@@ -1,11 +1,12 @@
 // The driver's settings: the profile, the fare tables and their own names for places.
 
-import { defaultFareTable } from '@andon/core/fare/tariffs';
 import { DEFAULT_PROFILE } from '@andon/core/records/blanks';
 import { profileFrom, writeProfile } from '../services/logbook/profile';
 import { dropPoolQueue } from '../services/pool/poolQueue';
 import { createAccountStore } from './accountStore';
 import { edit, mirror } from './logbookStore';
+
+export { fareTableOf } from '../services/logbook/fareTable';
 
 const COLLECTIONS = ['profile', 'fareTables', 'cellNames'];
 
@@ -18,9 +19,6 @@ export const useSettings = createAccountStore({
 export const useProfile = () => useSettings((state) => state.profile);
 
 export const isSetUp = ({ profile }) => profile.createdAt !== null;
-
-export const fareTableOf = ({ profile, fareTables }, region = profile.region) =>
-  fareTables.find((table) => table.id === region) ?? defaultFareTable(region);
 
 async function readSettings(reader) {
   const { profile, fareTables, cellNames } = await reader.allOf(COLLECTIONS);

@@ -2,6 +2,7 @@
 
 import { View } from 'react-native';
 import { formatCount, formatYen } from '@andon/core/figures';
+import { MIN_SAMPLES } from '@andon/core/insight/analysis';
 import BarChart from '../../components/BarChart';
 import Panel from '../../components/Panel';
 import { useTranslation } from '../../i18n';
@@ -9,12 +10,11 @@ import RankedRow from './RankedRow';
 
 // A working day starts in the morning and runs past midnight.
 const FIRST_HOUR = 5;
-const ENOUGH_RIDES = 3;
 
 export default function HourlyPanel({ result: { rows } }) {
   const { t } = useTranslation();
   const best = rows
-    .filter((row) => row.yenPerHour !== null && row.rides >= ENOUGH_RIDES)
+    .filter((row) => row.yenPerHour !== null && row.rides >= MIN_SAMPLES)
     .sort((a, b) => b.yenPerHour - a.yenPerHour)
     .slice(0, 3);
   const bars = [...rows.slice(FIRST_HOUR), ...rows.slice(0, FIRST_HOUR)].map((row) => ({

@@ -11,7 +11,7 @@ import AreaMap from '../../components/map/AreaMap';
 import Rank, { rankPins } from '../../components/Rank';
 import Tag from '../../components/Tag';
 import Text, { Caption } from '../../components/Text';
-import useTextScale from '../../components/useTextScale';
+import useTextScale, { useLargeText } from '../../components/useTextScale';
 import { useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { useSuggestions } from '../../stores/suggestionStore';
@@ -71,6 +71,7 @@ function SuggestionMap({ suggestions, position }) {
 const Contents = memo(function Contents({ suggestions, position, height }) {
   const { t } = useTranslation();
   const scale = useTextScale();
+  const largeText = useLargeText();
   const room = height - 2 * spacing.sm;
   const besideRows = room - suggestions.length * ROW * scale;
   const forMap = besideRows - TITLE * scale;
@@ -100,7 +101,7 @@ const Contents = memo(function Contents({ suggestions, position, height }) {
             key={suggestion.cell}
             suggestion={suggestion}
             number={n + 1}
-            withSource={scale <= 1.15}
+            withSource={!largeText}
             withReason={forMap - suggestions.length * REASON * scale >= SMALLEST_MAP}
           />
         ))}

@@ -1,9 +1,12 @@
 // The fare table in force: the driver's own for their region, or else that region's default.
 
 import { defaultFareTable } from '@andon/core/fare/tariffs';
-import { readProfile } from './profile';
+import { profileFrom } from './profile';
+
+export const fareTableOf = ({ profile, fareTables }, region = profile.region) =>
+  fareTables.find((table) => table.id === region) ?? defaultFareTable(region);
 
 export async function readFareTable(reader) {
-  const { region } = await readProfile(reader);
-  return (await reader.get('fareTables', region)) ?? defaultFareTable(region);
+  const { profile, fareTables } = await reader.allOf(['profile', 'fareTables']);
+  return fareTableOf({ profile: profileFrom(profile), fareTables });
 }
