@@ -6,7 +6,7 @@ import { groupBy, sum } from '../lists.js';
 import { newReportFor } from '../records/blanks.js';
 import { isLive } from '../records/versions.js';
 import { lateReturn } from '../shift/presses.js';
-import { lastPressAt, logRevenueYen, logRideCount } from '../shift/shiftLog.js';
+import { lastPressAt, logRevenueYen, logRideCount, recordsOf } from '../shift/shiftLog.js';
 import { createDoubleDayTest, isSameRow, spanOfRow } from './doubles.js';
 
 // What a plan needs to know of the logbook. `find` gives the stored record, live or deleted, for
@@ -116,9 +116,8 @@ export function planImport(file, logbook) {
 
   const edits = {
     reports: reportsFor(newShifts, file, logbook),
+    ...recordsOf(logs),
     shifts: [...newShifts, ...stretchedShifts],
-    rides: logs.flatMap((log) => log.rides),
-    breaks: logs.flatMap((log) => log.breaks),
     fareTables: missing('fareTables'),
     cellNames: missing('cellNames'),
   };

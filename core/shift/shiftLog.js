@@ -31,6 +31,12 @@ function standInShift(id, userId, rides) {
   });
 }
 
+export const recordsOf = (logs) => ({
+  shifts: logs.map((log) => log.shift),
+  rides: logs.flatMap((log) => log.rides),
+  breaks: logs.flatMap((log) => log.breaks),
+});
+
 const inOrderOf = (time) => (a, b) => a[time] - b[time] || (a.id < b.id ? -1 : 1);
 
 export function assembleShiftLogs({ userId, shifts, rides, breaks }) {

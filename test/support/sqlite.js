@@ -10,6 +10,10 @@ export function openNodeDatabase(path = ':memory:') {
     runAsync: async (sql, params = []) => sqlite.prepare(sql).run(...params),
     getAllAsync: async (sql, params = []) => sqlite.prepare(sql).all(...params),
     getFirstAsync: async (sql, params = []) => sqlite.prepare(sql).get(...params) ?? null,
+    async prepareAsync(sql) {
+      const statement = sqlite.prepare(sql);
+      return { executeAsync: async (params) => statement.run(...params), async finalizeAsync() {} };
+    },
     closeAsync: async () => void sqlite.close(),
   };
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { newBreak } from '@andon/core/records/blanks';
 import { breakFields } from '@andon/core/records/schemas';
 import { breakSpot } from '@andon/core/report/rows';
+import { recordsOf } from '@andon/core/shift/shiftLog';
 import FormPage from '../../components/form/FormPage';
 import { ClockEntry, Pair, TextEntry } from '../../components/form/inputs';
 import {
@@ -33,7 +34,7 @@ function BreakForm({ logs, breakId }) {
   const { nameSpot } = usePlaceNames();
   const [rest] = useState(() =>
     breakId
-      ? logs.flatMap((log) => log.breaks).find(({ id }) => id === breakId)
+      ? recordsOf(logs).breaks.find(({ id }) => id === breakId)
       : newBreak({ id: newId(), shiftId: logs[0].shift.id, startAt: null }),
   );
   const recorded = { from: rest?.startAt, to: rest?.endAt };

@@ -7,6 +7,7 @@ import { newRide } from '@andon/core/records/blanks';
 import { rideFields } from '@andon/core/records/schemas';
 import { flaggedRides } from '@andon/core/report/rows';
 import { rideChargeYen } from '@andon/core/report/totals';
+import { recordsOf } from '@andon/core/shift/shiftLog';
 import { parseAmount } from '@andon/core/typed';
 import { METHODS, PAYMENTS } from '@andon/core/vocabulary';
 import { optionsFor } from '../../components/Choices';
@@ -178,7 +179,7 @@ function RideEditor({ logs, route, navigation }) {
   // As it was when the form opened: only what the driver changes from this is saved.
   const [ride] = useState(() =>
     rideId
-      ? logs.flatMap((log) => log.rides).find(({ id }) => id === rideId)
+      ? recordsOf(logs).rides.find(({ id }) => id === rideId)
       : newRide({
           id: newId(),
           shiftId: logs[0].shift.id,

@@ -5,6 +5,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { readPreference, savePreference } from '../devicePreferences';
 import { newId } from '../ids';
 import { createLogbook } from './logbook';
+import { withPreparedWrites } from './preparedWrites';
 
 // A commit is one flush to disk, and survives a power cut. A browser has no shared memory, so it
 // allows the write-ahead log only under an exclusive lock.
@@ -28,7 +29,7 @@ async function readDeviceId() {
 
 async function open(userId) {
   try {
-    const database = await openDatabaseAsync(databaseName(userId));
+    const database = withPreparedWrites(await openDatabaseAsync(databaseName(userId)));
     await database.execAsync(DURABLE_AND_QUICK);
     return await createLogbook(database, { userId, deviceId: await readDeviceId() });
   } catch (error) {

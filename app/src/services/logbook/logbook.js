@@ -15,8 +15,12 @@ export async function createLogbook(database, { userId, deviceId, clock = Date.n
 
   async function transact(work) {
     const writer = createWriter(reader, clock());
-    const result = await inTransaction(database, () => work(writer));
-    return { result, changes: writer.changes };
+    try {
+      return { result: await inTransaction(database, () => work(writer)), changes: writer.changes };
+    } catch (error) {
+      reader.memory.forget();
+      throw error;
+    }
   }
 
   return {

@@ -1,7 +1,7 @@
 // Saves a press. The state is read inside the transaction, so a second tap finds it changed.
 // The open Fare sheet and the last press are saved with it, and so outlive a kill.
 
-import { lastPressAt, openRide } from '@andon/core/shift/shiftLog';
+import { lastPressAt, openRide, recordsOf } from '@andon/core/shift/shiftLog';
 import { readActiveLogs } from './shiftLogs';
 import { undoChanges } from './undo';
 
@@ -35,7 +35,11 @@ export async function writePress(writer, { kind, rule, details }) {
   const press = { now, userId, deviceId, ...details(log) };
   const edits = rule(log, press);
   if (!edits) return null;
-  await writer.apply(edits);
+  // A press changes only this log's records, or makes new ones, so none need be looked up.
+  const stored = recordsOf(log ? [log] : []);
+  for (const [collection, records] of Object.entries(edits)) {
+    await writer.saveOver(stored[collection] ?? [], collection, records);
+  }
 
   const opensFareSheet = kind === 'passengerOff';
   return saveDashboard(writer, {

@@ -1,6 +1,7 @@
 // Reads records from the database. Only `stored` returns tombstones.
 
 import { isLive } from '@andon/core/records/versions';
+import { createMemory } from './memory';
 
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
@@ -8,6 +9,8 @@ const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const parseBodies = (concatenated) => JSON.parse(`[${concatenated ?? ''}]`);
 
 export function createReader(database, account) {
+  const memory = createMemory();
+
   async function select(clauses, ...params) {
     const { bodies } = await database.getFirstAsync(
       `SELECT group_concat(body) AS bodies FROM (SELECT body FROM records ${clauses})`,
@@ -24,6 +27,7 @@ export function createReader(database, account) {
   return {
     ...account,
     database,
+    memory,
     select,
     stored,
     getMany,
@@ -51,8 +55,11 @@ export function createReader(database, account) {
 
     // Values that belong to this phone and are never synced.
     async getLocal(key) {
-      const row = await database.getFirstAsync('SELECT value FROM local WHERE key = ?', [key]);
-      return row ? JSON.parse(row.value) : null;
+      if (!memory.locals.has(key)) {
+        const row = await database.getFirstAsync('SELECT value FROM local WHERE key = ?', [key]);
+        memory.locals.set(key, row?.value ?? null);
+      }
+      return JSON.parse(memory.locals.get(key));
     },
   };
 }

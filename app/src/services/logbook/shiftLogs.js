@@ -62,8 +62,10 @@ export function readReportsBetween(reader, fromDate, toDate) {
 }
 
 // More than one only until two phones that departed offline have met.
-export const readActiveLogs = (reader) =>
-  readLogs(reader, 'SELECT id FROM records INDEXED BY records_active WHERE active = 1');
+export async function readActiveLogs(reader) {
+  const active = 'SELECT id FROM records INDEXED BY records_active WHERE active = 1';
+  return (reader.memory.activeLogs ??= await readLogs(reader, active));
+}
 
 export async function readLatestShift(reader) {
   const clauses = "WHERE collection = 'shifts' AND at IS NOT NULL ORDER BY at DESC LIMIT 1";

@@ -37,14 +37,16 @@ function toRow(collection, record) {
 }
 
 export function createWriter(reader, now) {
-  const { database, userId, deviceId } = reader;
+  const { database, memory, userId, deviceId } = reader;
   const changes = [];
 
   // Stores versions exactly as given. `edits` is a list of { before, after }.
   async function store(collection, edits, syncState) {
     if (edits.length === 0) return;
-    const rows = JSON.stringify(edits.map(({ after }) => toRow(collection, after)));
+    const records = edits.map(({ after }) => after);
+    const rows = JSON.stringify(records.map((record) => toRow(collection, record)));
     await database.runAsync(UPSERT, [rows, collection, syncState, now]);
+    memory.noteSaved(collection, records);
     for (const { before, after } of edits) {
       changes.push({
         collection,
@@ -57,10 +59,8 @@ export function createWriter(reader, now) {
 
   // Saves this phone's edits. Fields that an edit does not name keep their stored values.
   // Throws on what the server would refuse, which includes part of a record that is gone.
-  async function save(collection, records) {
-    if (records.length === 0) return;
-    const ids = records.map((record) => record.id);
-    const previous = new Map((await reader.stored(collection, ids)).map((old) => [old.id, old]));
+  async function saveOver(stored, collection, records) {
+    const previous = new Map(stored.map((old) => [old.id, old]));
     const edits = records.map((record) => {
       const before = previous.get(record.id);
       const content = isLive(before) && isLive(record) ? { ...before, ...record } : record;
@@ -73,12 +73,19 @@ export function createWriter(reader, now) {
     await store(collection, edits, 'pending');
   }
 
+  async function save(collection, records) {
+    if (records.length === 0) return;
+    const ids = records.map((record) => record.id);
+    await saveOver(await reader.stored(collection, ids), collection, records);
+  }
+
   return {
     ...reader,
     now,
     changes,
     store,
     save,
+    saveOver,
     remove: (collection, ids) => save(collection, ids.map(tombstone)),
 
     // Saves what a rule in core returns: { shifts: [...], rides: [...] }, tombstones included.
@@ -99,12 +106,11 @@ export function createWriter(reader, now) {
       await database.runAsync(MARK, [syncState, JSON.stringify(versions)]);
     },
 
-    setLocal: (key, value) =>
-      value === null
-        ? database.runAsync('DELETE FROM local WHERE key = ?', [key])
-        : database.runAsync('INSERT OR REPLACE INTO local VALUES (?, ?)', [
-            key,
-            JSON.stringify(value),
-          ]),
+    async setLocal(key, value) {
+      const text = JSON.stringify(value);
+      if (value === null) await database.runAsync('DELETE FROM local WHERE key = ?', [key]);
+      else await database.runAsync('INSERT OR REPLACE INTO local VALUES (?, ?)', [key, text]);
+      memory.locals.set(key, text);
+    },
   };
 }

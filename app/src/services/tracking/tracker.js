@@ -81,8 +81,7 @@ function createTracker(logbook) {
     return run(readLog, ...catchUp);
   }
 
-  const concernsTracking = ({ collection, before, after }) =>
-    ['profile', 'fareTables'].includes(collection) ||
+  const concernsTracking = ({ before, after }) =>
     [before, after].some(
       (record) => record?.status === 'active' || (log && record?.shiftId === log.shift.id),
     );
