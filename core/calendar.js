@@ -6,7 +6,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -20,10 +19,10 @@ const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 // A Date whose local fields read as Japan's wall clock, for use with date-fns.
 export const wallClock = (instant) => new UTCDateMini(instant + JAPAN_OFFSET_MS);
 
-const asDate = (wall) => lightFormat(wall, 'yyyy-MM-dd');
+const asDate = (wall) => wall.toISOString().slice(0, 10);
 
 export const dateOf = (instant) => asDate(wallClock(instant));
-export const clockOf = (instant) => lightFormat(wallClock(instant), 'HH:mm');
+export const clockOf = (instant) => wallClock(instant).toISOString().slice(11, 16);
 export const hourOf = (instant) => Math.floor(((instant + JAPAN_OFFSET_MS) % DAY_MS) / HOUR_MS);
 
 export const startOfDate = (date) => Date.parse(date) - JAPAN_OFFSET_MS;

@@ -89,10 +89,19 @@ const dark = {
   mapRoad: '#232E41',
 };
 
-// The colours that text and icons may have.
-const INKS = Object.keys(light).filter((tone) =>
-  /^(on[A-Z]|(primary|error|gain|lamp|outline)$)/.test(tone),
-);
+// The colours that text and icons may have, and those that may lie behind them.
+const INKS = /^(on[A-Z]|(primary|error|gain|lamp|outline)$)/;
+const FILLS = /^([a-z]+Container|surface.*|bar.*|lamp|action|vacant|occupied)$/;
+
+// In a browser, a style made by StyleSheet is a class name, and any other is compiled at each draw.
+const stylesFor = (palette, tones, property) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.keys(palette)
+        .filter((tone) => tones.test(tone))
+        .map((tone) => [tone, { [property]: palette[tone] }]),
+    ),
+  );
 
 // [fill, text] for chips and notices.
 export const tints = {
@@ -150,19 +159,20 @@ export function buildTheme(isDark, faces, wantedScale = 1) {
     dark: isDark,
     roundness: 3,
     textScale,
-    card: {
-      backgroundColor: palette.surface,
-      borderRadius: radius.card,
-      boxShadow: '0 1px 3px rgba(16, 32, 64, 0.16)',
-    },
+    ...StyleSheet.create({
+      card: {
+        backgroundColor: palette.surface,
+        borderRadius: radius.card,
+        boxShadow: '0 1px 3px rgba(16, 32, 64, 0.16)',
+      },
+    }),
     fonts: configureFonts({ config: { ...Object.fromEntries(variants), default: faces.regular } }),
     type: StyleSheet.create({
       ...Object.fromEntries(variants),
       figures: { ...faces.figures, fontVariant: ['tabular-nums'] },
     }),
-    inks: StyleSheet.create(
-      Object.fromEntries(INKS.map((tone) => [tone, { color: palette[tone] }])),
-    ),
+    inks: stylesFor(palette, INKS, 'color'),
+    fills: stylesFor(palette, FILLS, 'backgroundColor'),
     // The strongest cells stand out most: darkest on a light map, brightest on a dark one.
     heat: isDark ? [...HEAT].reverse() : HEAT,
     colors: {

@@ -3,6 +3,8 @@
 import { groupBy, sum } from '../lists.js';
 import { newShift } from '../records/blanks.js';
 
+export const LOG_COLLECTIONS = ['shifts', 'rides', 'breaks'];
+
 export const rideRevenueYen = (ride) => ride.fareYen + ride.pickupFeeYen;
 
 export const finishedRides = (log) => log.rides.filter((ride) => ride.offAt !== null);

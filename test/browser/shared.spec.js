@@ -31,16 +31,24 @@ test('5: a new driver gets pooled suggestions, and none while a passenger is abo
   await phone.depart();
   await expect(suggestions(phone)).toHaveText(Array(3).fill(/Pooled\d\.\d km.* avg, \d+ rides/));
   await phone.board();
+  // Off the screen with the press itself, and out of the page a moment later.
+  const rightEdges = await phone.page
+    .getByLabel('Suggested places', { exact: true })
+    .evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().right));
+  expect(rightEdges.filter((edge) => edge > 0)).toEqual([]);
   await phone.tap('Dismiss');
-  expect((await phone.page.getByRole('main').innerText()).match(/[A-Z][a-z ]+/g)).toEqual([
-    'Occupied',
-    'Return',
-    'Estimated fare',
-    'Elapsed time',
-    'Distance',
-    'Undo',
-    'Passenger off',
-  ]);
+  const words = async () => (await phone.page.getByRole('main').innerText()).match(/[A-Z][a-z ]+/g);
+  await expect
+    .poll(words)
+    .toEqual([
+      'Occupied',
+      'Return',
+      'Estimated fare',
+      'Elapsed time',
+      'Distance',
+      'Undo',
+      'Passenger off',
+    ]);
   await phone.menu('Analysis');
   await expect(phone.text('No guidance while a passenger is aboard')).toBeVisible();
 

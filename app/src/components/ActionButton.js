@@ -18,14 +18,10 @@ const MODES = {
 };
 
 export default function ActionButton({ mode = 'filled', icon, busy, style, children, ...props }) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const [fill, tone] = MODES[mode];
   return (
-    <Tap
-      disabled={busy}
-      style={[styles.button, { backgroundColor: colors[fill] }, style]}
-      {...props}
-    >
+    <Tap disabled={busy} style={[styles.button, fills[fill], style]} {...props}>
       {busy && <ActivityIndicator aria-hidden size={20} color={colors[tone]} />}
       {icon && !busy && <Glyph name={icon} tone={tone} size={22} />}
       <Text variant="labelLarge" tone={tone} style={styles.label}>

@@ -7,15 +7,20 @@ import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useIconFont } from '../stores/fontStore';
 
+const boxes = {};
+const boxOf = (size, fontFamily) =>
+  (boxes[`${size} ${fontFamily}`] ??= StyleSheet.create({
+    box: { fontFamily, fontSize: size, lineHeight: size, width: size, height: size },
+  }).box);
+
 export default memo(function Glyph({ name, size = 24, tone = 'onSurfaceVariant', color }) {
   const { inks } = useTheme();
   const { fontFamily, glyphMap } = useIconFont();
-  const sized = { fontFamily, fontSize: size, lineHeight: size, width: size, height: size };
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, color ? { color } : inks[tone], sized]}
+      style={[styles.glyph, color ? { color } : inks[tone], boxOf(size, fontFamily)]}
     >
       {glyphMap && String.fromCodePoint(glyphMap[name])}
     </Text>

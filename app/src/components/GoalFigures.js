@@ -5,16 +5,15 @@ import { formatYen } from '@andon/core/figures';
 import { goalProgress } from '@andon/core/progress/goal';
 import { useTranslation } from '../i18n';
 import { useProfile } from '../stores/profileStore';
-import { useDay, useToday } from '../stores/shiftStore';
+import { useDay } from '../stores/shiftStore';
 import { spacing } from '../theme';
 import { layout } from './layout';
 import Meter from './Meter';
 import Text from './Text';
 
-export default function GoalFigures({ aside }) {
+export default function GoalFigures({ today: { revenueYen, rides, logs }, aside }) {
   const { t } = useTranslation();
   const { dailyGoalYen } = useProfile();
-  const { revenueYen, rides, logs } = useToday();
   const isNew = useDay((day) => day.latestShift === null) && logs.length === 0;
   const { remainingYen, share } = goalProgress(dailyGoalYen, revenueYen);
   const reached = remainingYen === 0;

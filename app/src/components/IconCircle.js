@@ -6,9 +6,9 @@ import { radius } from '../theme';
 import Glyph from './Glyph';
 
 export default function IconCircle({ name, size = 40 }) {
-  const backgroundColor = useTheme().colors.primaryContainer;
+  const { fills } = useTheme();
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.circle, fills.primaryContainer, { width: size, height: size }]}>
       <Glyph name={name} size={Math.round(size * 0.58)} tone="primary" />
     </View>
   );

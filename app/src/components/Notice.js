@@ -24,7 +24,7 @@ export default function Notice({ tint = 'info', icon, actionLabel, onPress, onDi
   return (
     <View
       role={tint === 'error' ? 'alert' : undefined}
-      style={[styles.strip, { backgroundColor: useTheme().colors[fill] }]}
+      style={[styles.strip, useTheme().fills[fill]]}
     >
       <Body onPress={onPress} style={[layout.row, styles.body]}>
         <Glyph name={icon ?? ICONS[tint]} tone={tone} />

@@ -17,7 +17,7 @@ export default function Rank({ number }) {
   const [fill, tone] =
     number <= PINNED_RANKS ? ['lamp', 'onLamp'] : ['surfaceVariant', 'onSurface'];
   return (
-    <View style={[styles.disc, { backgroundColor: useTheme().colors[fill] }]}>
+    <View style={[styles.disc, useTheme().fills[fill]]}>
       <Text variant="labelMedium" tone={tone} figures>
         {number}
       </Text>

@@ -9,7 +9,7 @@ import Text from './Text';
 export default function Tag({ tint = 'plain', icon, children }) {
   const [fill, tone] = tints[tint];
   return (
-    <View style={[styles.tag, { backgroundColor: useTheme().colors[fill] }]}>
+    <View style={[styles.tag, useTheme().fills[fill]]}>
       {icon && <Glyph name={icon} size={16} tone={tone} />}
       <Text variant="labelSmall" tone={tone}>
         {children}

@@ -11,8 +11,8 @@ export default function Tap({ role = 'button', label, style, onPress, disabled, 
       aria-label={label}
       disabled={disabled}
       onPress={(event) => {
-        feelTap();
         onPress(event);
+        feelTap();
       }}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
       {...props}

@@ -13,7 +13,8 @@ import { radius, size, spacing } from '../theme';
 import { closeMenu, useMenu, useMenuPinned } from './menuState';
 import { STAGES } from './routes';
 
-function MenuColumn({ navigation, routeName }) {
+function MenuColumn({ navigation }) {
+  const { routeName } = useMenu();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();

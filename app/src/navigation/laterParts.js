@@ -3,6 +3,7 @@
 // Set up now, while the app is idle, instead of at the first press or list.
 import '@andon/core/records/validation';
 import '@shopify/flash-list';
+import 'uuid';
 
 export { default as CreditsScreen } from '../screens/about/CreditsScreen';
 export { default as PrivacyScreen } from '../screens/about/PrivacyScreen';

@@ -1,10 +1,13 @@
 // Every screen, with its URL. Only Home is in the start-up code; the rest load behind it.
 
-import { Loading } from '../components/Placard';
 import HomeScreen from '../screens/shift/HomeScreen';
 import { later } from './later';
+import ScreenFrame from './ScreenFrame';
 
-const route = (name, path, more) => ({ name, path, Screen: later(`${name}Screen`), ...more });
+function route(name, path, { Screen = later(`${name}Screen`), menuIcon, ownBar } = {}) {
+  const Framed = (props) => <ScreenFrame {...{ name, Screen, menuIcon, ownBar }} {...props} />;
+  return { name, path, menuIcon, Framed };
+}
 
 const OPEN_TO_ALL = [
   route('Privacy', 'privacy'),
@@ -14,13 +17,11 @@ const OPEN_TO_ALL = [
 
 // The first route of a stage is where it starts. `menuIcon` puts a route in the side menu.
 export const STAGES = {
-  // Only the app bar: drawing it readies the navigator while the database opens.
-  launching: [{ name: 'Launching', Screen: Loading }],
   signedOut: [route('SignIn', 'sign-in'), route('SignUp', 'sign-up'), ...OPEN_TO_ALL],
   fetching: [route('Fetching', 'fetching')],
   setup: [route('Setup', 'setup')],
   working: [
-    { name: 'Home', path: '', Screen: HomeScreen, menuIcon: 'taxi', ownBar: true },
+    route('Home', '', { Screen: HomeScreen, menuIcon: 'taxi', ownBar: true }),
     route('History', 'history', { menuIcon: 'book-open-variant' }),
     route('Analysis', 'analysis', { menuIcon: 'map-search' }),
     route('Progress', 'progress', { menuIcon: 'chart-bar' }),

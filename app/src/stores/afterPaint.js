@@ -14,9 +14,15 @@ export function afterPaint(work, delayMs = SETTLE_MS) {
   };
 }
 
-// False while a component is first drawn, and true a moment later.
-export function useSettled(delayMs) {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setSettled(true)), delayMs), [delayMs]);
-  return settled;
+// What `value` was until a moment ago, for what need not change in the same frame as a press.
+export function useLagging(value, initial = value, delayMs = SETTLE_MS) {
+  const [shown, setShown] = useState(initial);
+  useEffect(
+    () => afterPaint(() => startTransition(() => setShown(value)), delayMs),
+    [value, delayMs],
+  );
+  return shown;
 }
+
+// False while a component is first drawn, and true a moment later.
+export const useSettled = (delayMs) => useLagging(true, false, delayMs);

@@ -10,15 +10,14 @@ import { buildTheme } from '../theme';
 import { afterPaint } from './afterPaint';
 import { loadFonts, useFaces } from './fontStore';
 import { isSetUp, saveProfile, useSettings } from './profileStore';
-import { useSession } from './sessionStore';
+import { useLaunched } from './sessionStore';
 
 const useUnsavedChoice = create(() => ({ theme: 'system', language: 'system' }));
 
 // `field` is 'theme' or 'language'.
 export function useAppearanceChoice(field) {
-  const saved = useSettings((state) => isSetUp(state) && state.profile[field]);
   const unsaved = useUnsavedChoice((state) => state[field]);
-  return saved || unsaved;
+  return useSettings((state) => (isSetUp(state) ? state.profile[field] : unsaved));
 }
 
 export function chooseAppearance(choice) {
@@ -30,7 +29,7 @@ export function chooseAppearance(choice) {
 export function useAppearance() {
   const theme = useAppearanceChoice('theme');
   const language = resolveLanguage(useAppearanceChoice('language'));
-  const launched = useSession((state) => state.status !== 'launching');
+  const launched = useLaunched();
   const systemTheme = useColorScheme();
   const faces = useFaces(language);
 

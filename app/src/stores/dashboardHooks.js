@@ -6,13 +6,11 @@ import { readHabit } from '../services/logbook/pressWrites';
 import { afterPaint } from './afterPaint';
 import { currentLogbook } from './logbookStore';
 import { useSettings } from './profileStore';
-import { useShift } from './shiftStore';
 
 export { feelTap } from '../services/device/haptics';
 
-export function useAwakeOnDuty() {
+export function useScreenAwake(onDuty) {
   const wanted = useSettings((state) => state.profile.keepAwake);
-  const onDuty = useShift((state) => state.log !== null);
   useEffect(() => (wanted && onDuty ? keepScreenAwake() : undefined), [wanted, onDuty]);
 }
 

@@ -4,7 +4,7 @@ import { DEFAULT_PROFILE } from '@andon/core/records/blanks';
 import { profileFrom, writeProfile } from '../services/logbook/profile';
 import { dropPoolQueue } from '../services/pool/poolQueue';
 import { createAccountStore } from './accountStore';
-import { edit, mirror } from './logbookStore';
+import { changesAny, edit, mirror } from './logbookStore';
 
 export { fareTableOf } from '../services/logbook/fareTable';
 
@@ -30,9 +30,7 @@ async function readSettings(reader) {
 }
 
 export const followSettings = (logbook) =>
-  mirror(logbook, useSettings, readSettings, (changes) =>
-    changes.some(({ collection }) => COLLECTIONS.includes(collection)),
-  );
+  mirror(logbook, useSettings, readSettings, changesAny(COLLECTIONS));
 
 const writeFareTable = (writer, table) =>
   writer.save('fareTables', [{ ...table, id: table.region }]);

@@ -2,7 +2,9 @@
 
 import { progressPeriods, summariseProgress } from '@andon/core/progress/progress';
 import { readLogsBetween } from '../services/logbook/shiftLogs';
-import { useLogbookQuery } from './logbookStore';
+import { useLogbookQuery } from './logbookQuery';
+import { useProfile } from './profileStore';
+import { useToday } from './shiftStore';
 
 async function readProgress(reader, today, closingDay) {
   const logs = [];
@@ -12,4 +14,5 @@ async function readProgress(reader, today, closingDay) {
   return summariseProgress(logs, { today, closingDay, now: Date.now() });
 }
 
-export const useProgress = (today, closingDay) => useLogbookQuery(readProgress, today, closingDay);
+export const useProgress = () =>
+  useLogbookQuery(readProgress, useToday().date, useProfile().closingDay);

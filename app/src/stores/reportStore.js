@@ -1,6 +1,6 @@
 // Reading and correcting daily reports. Every correction can be undone.
 
-import { dateOfShift, lastOfMonth, plusDays } from '@andon/core/calendar';
+import { dateOf, dateOfShift, firstOfMonth, lastOfMonth, plusDays } from '@andon/core/calendar';
 import { newReportFor } from '@andon/core/records/blanks';
 import { shiftClash } from '@andon/core/report/clashes';
 import { groupIntoReports } from '@andon/core/report/regroup';
@@ -8,7 +8,9 @@ import { t } from '../i18n';
 import { newId } from '../services/ids';
 import { removeShift, writeCut, writeMerge, writeSplit } from '../services/logbook/reportWrites';
 import { readReportLogs, readReportsBetween } from '../services/logbook/shiftLogs';
-import { currentLogbook, edit, useLogbookQuery } from './logbookStore';
+import { handOver, useLogbookQuery } from './logbookQuery';
+import { currentLogbook, edit } from './logbookStore';
+import { useDay } from './shiftStore';
 
 export { newId };
 
@@ -19,12 +21,16 @@ const readAround = (reader, from, to) =>
   readReportsBetween(reader, plusDays(from, -NEARBY_DAYS), plusDays(to, NEARBY_DAYS));
 
 export const useReport = (reportId) => useLogbookQuery(readReportLogs, reportId);
+export const handOverReport = (logs) => handOver(logs, readReportLogs, logs[0].shift.reportId);
 
 // The month's reports and their neighbours, each whole.
 const readReportsAround = async (reader, month) =>
   groupIntoReports(await readAround(reader, month, lastOfMonth(month)));
 
 export const useReportsAround = (month) => useLogbookQuery(readReportsAround, month);
+
+export const useLatestMonth = () =>
+  useDay(({ latestShift }) => firstOfMonth(dateOf(latestShift?.departAt ?? Date.now())));
 
 export async function findShiftClash(logs, shift) {
   const date = dateOfShift(shift);

@@ -23,6 +23,8 @@ import { followTracking } from './trackingStore';
 // status is 'launching', 'signedOut', 'open' or 'failed'.
 export const useSession = create(() => ({ status: 'launching', account: null, problem: null }));
 
+export const useLaunched = () => useSession((state) => state.status !== 'launching');
+
 // A driver often opens the app in order to press, and starting Firebase would hold that up.
 const FIRST_PRESS_MS = 1000;
 

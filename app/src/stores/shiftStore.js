@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 import { MINUTE_MS, dateOfShift, workingToday } from '@andon/core/calendar';
 import { sum } from '@andon/core/lists';
 import { dutyState } from '@andon/core/shift/presses';
-import { logRevenueYen, logRideCount } from '@andon/core/shift/shiftLog';
+import { LOG_COLLECTIONS, logRevenueYen, logRideCount } from '@andon/core/shift/shiftLog';
 import { onForeground } from '../services/device/wakeUps';
 import { readDashboard } from '../services/logbook/pressWrites';
 import { readLatestShift, readLogsBetween } from '../services/logbook/shiftLogs';
 import { createAccountStore } from './accountStore';
-import { mirror, useLogbook } from './logbookStore';
+import { changesAny, mirror, useLogbook } from './logbookStore';
 
 export const useShift = createAccountStore({
   log: null,
@@ -28,8 +28,7 @@ export function useTrackedElsewhere() {
   return useShift(({ log }) => log !== null && log.shift.trackingDeviceId !== deviceId);
 }
 
-export function useToday() {
-  const active = useShift((state) => state.log);
+export function useTodayWith(active) {
   const day = useDay();
   return useMemo(() => {
     // A press puts the active log in the store at once, before the day is read again.
@@ -41,6 +40,8 @@ export function useToday() {
   }, [active, day]);
 }
 
+export const useToday = () => useTodayWith(useShift((state) => state.log));
+
 async function readDay(reader) {
   const latestShift = await readLatestShift(reader);
   const date = workingToday(latestShift, Date.now());
@@ -49,7 +50,7 @@ async function readDay(reader) {
 
 export async function followShift(logbook) {
   await mirror(logbook, useShift, readDashboard, (changes, source) => source !== 'press');
-  const refreshDay = await mirror(logbook, useDay, readDay);
+  const refreshDay = await mirror(logbook, useDay, readDay, changesAny(LOG_COLLECTIONS));
   // "Today" also moves on by the clock alone.
   const timer = setInterval(refreshDay, MINUTE_MS);
   const stopWatching = onForeground(refreshDay);

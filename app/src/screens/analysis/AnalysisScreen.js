@@ -1,26 +1,20 @@
 // Where waiting and cruising pay, which hours pay, and where the next fare comes quickly.
 
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { analyse } from '@andon/core/insight/analysis';
 import AdSlot from '../../components/AdSlot';
-import { Chip } from '../../components/Choices';
-import { layout } from '../../components/layout';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Placard, { Unanswered } from '../../components/Placard';
-import { useLargeText } from '../../components/useTextScale';
 import { useTranslation } from '../../i18n';
 import { useLegs, useRecentSince } from '../../stores/legsStore';
 import { usePool } from '../../stores/poolStore';
 import { useDutyState, useToday } from '../../stores/shiftStore';
-import { spacing } from '../../theme';
 import FilterPanel from './FilterPanel';
 import { filterOf, NO_CHOICES } from './filters';
 import HourlyPanel from './HourlyPanel';
 import PlacesPanel from './PlacesPanel';
-
-const TABS = ['waiting', 'cruising', 'hourly', 'nextFare'];
+import Tabs, { TABS } from './Tabs';
 
 function Findings({ tab, legs, filter }) {
   const { t } = useTranslation();
@@ -55,7 +49,6 @@ export default function AnalysisScreen() {
   // Never less than the recent year, which says whether the driver has enough rides of their own.
   const recent = useRecentSince();
   const query = useLegs(filter.fromDate > recent ? recent : filter.fromDate);
-  const tabStyle = [styles.tab, useLargeText() && styles.halfTab];
 
   if (useDutyState() === 'occupied') {
     return (
@@ -68,20 +61,7 @@ export default function AnalysisScreen() {
   }
   return (
     <Page wide>
-      <View role="tablist" style={[layout.wrap, styles.tabs]}>
-        {TABS.map((name) => (
-          <Chip
-            key={name}
-            role="tab"
-            variant="labelMedium"
-            chosen={name === tab}
-            onPress={() => setTab(name)}
-            style={tabStyle}
-          >
-            {t(`insight.tabs.${name}`)}
-          </Chip>
-        ))}
-      </View>
+      <Tabs tab={tab} onChange={setTab} />
       <FilterPanel choices={choices} filter={filter} today={today} onChange={setChoices} />
       {query.data ? (
         <Findings tab={tab} legs={query.data} filter={filter} />
@@ -92,9 +72,3 @@ export default function AnalysisScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { gap: spacing.xs, alignItems: 'stretch' },
-  tab: { flexGrow: 1, flexBasis: '20%', paddingHorizontal: spacing.xs },
-  halfTab: { flexBasis: '45%' },
-});

@@ -34,6 +34,20 @@ const ListFilter = memo(function ListFilter({ name, value, onChange }) {
   );
 });
 
+const PeriodFilter = memo(function PeriodFilter({ value, onChange, onPicking }) {
+  const { t } = useTranslation();
+  return (
+    <Choices
+      label={t('insight.filters.period')}
+      options={optionsFor(t, 'periods', PERIODS)}
+      value={value}
+      onChange={(period) =>
+        period === 'custom' ? onPicking(true) : onChange((choices) => ({ ...choices, period }))
+      }
+    />
+  );
+});
+
 export default function FilterPanel({ choices, filter, today, onChange }) {
   const { t } = useTranslation();
   const { card } = useTheme();
@@ -65,14 +79,7 @@ export default function FilterPanel({ choices, filter, today, onChange }) {
       </Tap>
       {open && (
         <View style={styles.filters}>
-          <Choices
-            label={t('insight.filters.period')}
-            options={optionsFor(t, 'periods', PERIODS)}
-            value={choices.period}
-            onChange={(period) =>
-              period === 'custom' ? setPickingDates(true) : onChange({ ...choices, period })
-            }
-          />
+          <PeriodFilter value={choices.period} onChange={onChange} onPicking={setPickingDates} />
           {Object.keys(LISTS).map((name) => (
             <ListFilter key={name} name={name} value={choices[name]} onChange={onChange} />
           ))}

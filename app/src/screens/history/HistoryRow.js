@@ -1,5 +1,7 @@
 // One daily report in History, and under it Merge when the report before it is near enough.
 
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf } from '@andon/core/calendar';
@@ -15,11 +17,12 @@ import Tag from '../../components/Tag';
 import Tap from '../../components/Tap';
 import Text, { Caption } from '../../components/Text';
 import { formatPeriod, useTranslation } from '../../i18n';
-import { mergeReports } from '../../stores/reportStore';
+import { handOverReport, mergeReports } from '../../stores/reportStore';
 import { spacing } from '../../theme';
 
-export default function HistoryRow({ logs, mergesWith, onOpen }) {
+export default memo(function HistoryRow({ logs, mergesWith }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [first, last] = [logs[0].shift, logs.at(-1).shift];
   const rides = sum(logs, logRideCount);
   const flagged = flaggedRides(logs).length + logs.filter((log) => log.shift.needsReview).length;
@@ -27,9 +30,14 @@ export default function HistoryRow({ logs, mergesWith, onOpen }) {
     ? `${clockOf(first.departAt)}–${last.returnAt === null ? '' : clockOf(last.returnAt)}`
     : t('report.dayTotal');
 
+  function open() {
+    handOverReport(logs);
+    navigation.navigate('Report', { reportId: first.reportId });
+  }
+
   return (
     <>
-      <Tap onPress={onOpen} style={[useTheme().card, layout.row, styles.row]}>
+      <Tap onPress={open} style={[useTheme().card, layout.row, styles.row]}>
         <View style={layout.fill}>
           <View style={[layout.wrap, styles.title]}>
             <Text variant="titleMedium">{formatPeriod(reportPeriod(logs), 'day')}</Text>
@@ -64,7 +72,7 @@ export default function HistoryRow({ logs, mergesWith, onOpen }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },

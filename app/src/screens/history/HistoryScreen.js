@@ -1,7 +1,7 @@
 // The daily reports, a month at a time, with Merge between two that may be joined.
 
 import { useMemo } from 'react';
-import { dateOf, dateOfShift, firstOfMonth } from '@andon/core/calendar';
+import { dateOfShift, firstOfMonth } from '@andon/core/calendar';
 import { canMerge } from '@andon/core/report/regroup';
 import ActionButton from '../../components/ActionButton';
 import AdSlot from '../../components/AdSlot';
@@ -9,7 +9,7 @@ import ListPage from '../../components/ListPage';
 import Placard, { Loading, Unanswered } from '../../components/Placard';
 import RestoreProgress from '../../components/RestoreProgress';
 import { useTranslation } from '../../i18n';
-import { useReportsAround } from '../../stores/reportStore';
+import { useLatestMonth, useReportsAround } from '../../stores/reportStore';
 import { useDay } from '../../stores/shiftStore';
 import HistoryRow from './HistoryRow';
 import MonthPanel from './MonthPanel';
@@ -33,9 +33,8 @@ export default function HistoryScreen({ route, navigation }) {
   const { t } = useTranslation();
   const latestShift = useDay((day) => day.latestShift);
   const asked = route.params?.month;
-  const month = firstOfMonth(
-    MONTH.test(asked) ? asked : dateOf(latestShift?.departAt ?? Date.now()),
-  );
+  const latestMonth = useLatestMonth();
+  const month = MONTH.test(asked) ? firstOfMonth(asked) : latestMonth;
   const query = useReportsAround(month);
   const { items, logs } = useMemo(() => listMonth(query.data ?? [], month), [query.data, month]);
   if (!query.everAnswered) return <Loading />;
@@ -54,9 +53,8 @@ export default function HistoryScreen({ route, navigation }) {
         </>
       }
       items={items}
-      renderItem={({ key, ...report }) => (
-        <HistoryRow {...report} onOpen={() => navigation.navigate('Report', { reportId: key })} />
-      )}
+      heightOf={(item) => (item.mergesWith ? 112 : 64)}
+      renderItem={({ key, ...report }) => <HistoryRow {...report} />}
       footer={
         <>
           {!query.data && <Unanswered query={query} />}

@@ -9,7 +9,6 @@ import { Unanswered } from '../../components/Placard';
 import RestoreProgress from '../../components/RestoreProgress';
 import { formatDate, useTranslation } from '../../i18n';
 import { useSettled } from '../../stores/afterPaint';
-import { useProfile } from '../../stores/profileStore';
 import { useProgress } from '../../stores/progressStore';
 import { useToday } from '../../stores/shiftStore';
 import ComparisonPanel from './ComparisonPanel';
@@ -37,12 +36,13 @@ function WeeksAndHours({ progress: { weeks, month } }) {
 }
 
 export default function ProgressScreen() {
-  const query = useProgress(useToday().date, useProfile().closingDay);
+  const today = useToday();
+  const query = useProgress();
   return (
     <Page wide>
       <RestoreProgress />
       <Panel>
-        <GoalFigures />
+        <GoalFigures today={today} />
       </Panel>
       {query.data ? (
         <>

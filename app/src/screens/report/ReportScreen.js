@@ -53,6 +53,7 @@ function Report({ logs, open }) {
     <ListPage
       header={<ReportHead logs={logs} totals={totals} open={open} />}
       items={rows}
+      heightOf={(row) => (row.ride ? 100 : 48)}
       renderItem={(row) => <ReportRow row={row} open={open} />}
       footer={<ReportFoot totals={totals} open={open} />}
     />

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { dutyState } from '@andon/core/shift/presses';
 import { openBreak } from '@andon/core/shift/shiftLog';
 import ActionButton from '../../components/ActionButton';
 import Glyph from '../../components/Glyph';
@@ -11,6 +12,7 @@ import Text from '../../components/Text';
 import { useLargeText } from '../../components/useTextScale';
 import { useTranslation } from '../../i18n';
 import TopBar from '../../navigation/TopBar';
+import { afterPaint } from '../../stores/afterPaint';
 import { returnToDepot } from '../../stores/pressActions';
 import { ask } from '../../stores/promptStore';
 import { useDutyState, useShift, useTrackedElsewhere } from '../../stores/shiftStore';
@@ -23,13 +25,19 @@ const SIGNS = {
   resting: { icon: 'coffee', fill: 'lamp', tone: 'onLamp' },
 };
 
-function Sign({ state }) {
+function signOf({ log }) {
+  const duty = dutyState(log);
+  return duty === 'vacant' && openBreak(log) ? 'resting' : duty;
+}
+
+function Sign() {
+  const state = useShift(signOf);
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const { icon, fill, tone } = SIGNS[state];
   const variant = useLargeText() ? 'labelMedium' : 'titleLarge';
   return (
-    <View style={[styles.sign, { backgroundColor: colors[fill], borderColor: colors.onBar }]}>
+    <View style={[styles.sign, fills[fill], { borderColor: colors.onBar }]}>
       <Glyph name={icon} tone={tone} />
       <Text variant={variant} tone={tone} numberOfLines={1}>
         {t(`shift.states.${state}`)}
@@ -38,12 +46,11 @@ function Sign({ state }) {
   );
 }
 
-export default memo(function DashboardBar() {
+function ReturnButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const duty = useDutyState();
   const elsewhere = useTrackedElsewhere();
-  const resting = useShift(({ log }) => log !== null && openBreak(log) !== null);
 
   async function confirmReturn() {
     const { reportId } = useShift.getState().log.shift;
@@ -52,27 +59,26 @@ export default memo(function DashboardBar() {
       body: t('shift.returnBody'),
       confirmLabel: t('shift.presses.returnToDepot'),
     });
-    if (confirmed && (await returnToDepot())) navigation.navigate('Report', { reportId });
+    if (!confirmed || !(await returnToDepot())) return;
+    afterPaint(() => navigation.navigate('Report', { reportId }));
   }
 
   return (
-    <TopBar
-      withMenu
-      sign={<Sign state={resting && duty === 'vacant' ? 'resting' : duty} />}
-      action={
-        duty !== 'off' && (
-          <ActionButton
-            mode="bar"
-            disabled={duty === 'occupied' || elsewhere}
-            onPress={confirmReturn}
-            style={styles.return}
-          >
-            {t('shift.presses.returnToDepot')}
-          </ActionButton>
-        )
-      }
-    />
+    duty !== 'off' && (
+      <ActionButton
+        mode="bar"
+        disabled={duty === 'occupied' || elsewhere}
+        onPress={confirmReturn}
+        style={styles.return}
+      >
+        {t('shift.presses.returnToDepot')}
+      </ActionButton>
+    )
   );
+}
+
+export default memo(function DashboardBar() {
+  return <TopBar withMenu sign={<Sign />} action={<ReturnButton />} />;
 });
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ import { useLargeText } from '../../components/useTextScale';
 import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { useProfile } from '../../stores/profileStore';
-import { useShift } from '../../stores/shiftStore';
+import { useTodayWith } from '../../stores/shiftStore';
 import { spacing } from '../../theme';
 
 function DutyTag({ log }) {
@@ -37,11 +37,10 @@ function DutyTag({ log }) {
   );
 }
 
-export default memo(function GoalCard() {
-  const log = useShift((state) => state.log);
+export default memo(function GoalCard({ log }) {
   return (
     <Panel style={styles.card}>
-      <GoalFigures aside={log && <DutyTag log={log} />} />
+      <GoalFigures today={useTodayWith(log)} aside={log && <DutyTag log={log} />} />
     </Panel>
   );
 });

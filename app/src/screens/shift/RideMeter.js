@@ -3,55 +3,55 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { SECOND_MS } from '@andon/core/calendar';
+import { MINUTE_MS, SECOND_MS } from '@andon/core/calendar';
 import { computeFare } from '@andon/core/fare/fare';
 import { formatKm, formatStopwatch, formatYen } from '@andon/core/figures';
-import { openRide } from '@andon/core/shift/shiftLog';
 import { layout } from '../../components/layout';
 import Panel from '../../components/Panel';
 import Text from '../../components/Text';
 import { useTranslation } from '../../i18n';
 import { useNow } from '../../stores/clock';
 import { fareTableOf, useSettings } from '../../stores/profileStore';
-import { useShift, useTrackedElsewhere } from '../../stores/shiftStore';
+import { useTrackedElsewhere } from '../../stores/shiftStore';
 import { useTracking } from '../../stores/trackingStore';
 
-const Reading = ({ label, value, variant = 'displaySmall', style }) => (
-  <View accessible role="group" aria-label={`${label} ${value}`} style={[styles.reading, style]}>
-    <Text variant="titleSmall" tone="onSurfaceVariant">
-      {label}
-    </Text>
-    <Text variant={variant} figures>
-      {value}
-    </Text>
-  </View>
-);
+const Reading = memo(function Reading({ label, value, variant = 'displaySmall', style }) {
+  return (
+    <View accessible role="group" aria-label={`${label} ${value}`} style={[styles.reading, style]}>
+      <Text variant="titleSmall" tone="onSurfaceVariant">
+        {label}
+      </Text>
+      <Text variant={variant} figures>
+        {value}
+      </Text>
+    </View>
+  );
+});
 
-export default memo(function RideMeter() {
+// With no `ride` it shows how one would start.
+export default memo(function RideMeter({ ride }) {
   const { t } = useTranslation();
-  const now = useNow(SECOND_MS);
-  const ride = useShift(({ log }) => log && openRide(log));
+  const now = useNow(ride ? SECOND_MS : MINUTE_MS);
+  const { id, onAt = now, distanceM = 0 } = ride ?? {};
   const table = useSettings(fareTableOf);
-  const tracked = useTracking((state) => state.rideId === ride?.id && state.travel);
+  const travel = useTracking((state) => state.rideId === id && state.travel) || { distanceM };
+  const elsewhere = useTrackedElsewhere();
   // Only the phone that tracks the ride knows how far it has gone.
   const known = (text) => (elsewhere ? '–' : text);
-  const elsewhere = useTrackedElsewhere();
-  if (!ride) return null;
-  const travel = tracked || { distanceM: ride.distanceM };
 
   return (
     <Panel style={styles.meter}>
       <Reading
         variant="displayLarge"
         label={t('shift.estimatedFare')}
-        value={known(formatYen(computeFare(table, travel, ride.onAt)))}
+        value={known(formatYen(computeFare(table, travel, onAt)))}
       />
       <Divider />
       <View style={layout.columns}>
         <Reading
           style={layout.fill}
           label={t('shift.elapsed')}
-          value={formatStopwatch(Math.max(0, now - ride.onAt))}
+          value={formatStopwatch(Math.max(0, now - onAt))}
         />
         <Reading
           style={layout.fill}

@@ -116,8 +116,10 @@ export default memo(function SuggestionCard() {
   const advice = useSuggestions();
   const [height, setHeight] = useState(0);
   const fits = height >= ROW * useTextScale() + 2 * spacing.sm;
+  // Behind another screen it has no width either, and keeps its contents.
+  const measure = ({ nativeEvent: { layout: box } }) => box.width > 0 && setHeight(box.height);
   return (
-    <View style={layout.fill} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View style={layout.fill} onLayout={measure}>
       {fits && (
         <View
           role="region"

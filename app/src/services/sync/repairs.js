@@ -6,8 +6,6 @@ import equal from 'fast-deep-equal';
 import { readShiftLogs } from '../logbook/shiftLogs';
 import { receive } from './inbox';
 
-export const REPAIRABLE = ['shifts', 'rides', 'breaks'];
-
 // `grounds` names the records that the repairs were concluded from.
 async function findRepairs(reader) {
   const unfinished = await reader.database.getAllAsync(

@@ -1,6 +1,7 @@
 // Keeps the phone's logbook and the server's copy alike, for as long as the driver is signed in.
 // docs/sync.md says what is promised.
 
+import { LOG_COLLECTIONS } from '@andon/core/shift/shiftLog';
 import { followCollection, followProfile } from './follow';
 import { receiveSetAside } from './inbox';
 import { createJob } from './job';
@@ -8,7 +9,7 @@ import { createLifetime } from './lifetime';
 import { linkCloud, linkLogbook } from './link';
 import { requeueFailed, sendPending } from './outbox';
 import { diagnose } from './problems';
-import { REPAIRABLE, repairShifts } from './repairs';
+import { repairShifts } from './repairs';
 import { COLLECTIONS, beginRestore } from './restore';
 import { createStatus } from './status';
 
@@ -46,7 +47,7 @@ export function startSync({ onStatus, ...given }) {
     job(collection, (well) =>
       followCollection(link, collection, () => {
         well();
-        if (REPAIRABLE.includes(collection)) repair();
+        if (LOG_COLLECTIONS.includes(collection)) repair();
       }),
     ),
   );

@@ -1,13 +1,16 @@
 // One of the Fare sheet's three amounts. The keypad types into the chosen one.
 
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { formatYen } from '@andon/core/figures';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
+import { useTranslation } from '../../../i18n';
 import { radius, size, spacing } from '../../../theme';
 
-export default function AmountTab({ title, yen, chosen, large, onPress }) {
+export default memo(function AmountTab({ field, yen, chosen, large, onChoose }) {
+  const title = useTranslation().t(`fare.${field}`);
   const { colors } = useTheme();
   const amount = yen === null ? '¥' : formatYen(yen);
   const frame = {
@@ -19,7 +22,7 @@ export default function AmountTab({ title, yen, chosen, large, onPress }) {
       role="radio"
       aria-checked={chosen}
       label={`${title} ${amount}`}
-      onPress={onPress}
+      onPress={() => onChoose(field)}
       style={[styles.tab, large && styles.large, frame]}
     >
       <Text variant={large ? 'labelLarge' : 'labelSmall'} tone="onSurfaceVariant" numberOfLines={1}>
@@ -34,7 +37,7 @@ export default function AmountTab({ title, yen, chosen, large, onPress }) {
       </Text>
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: {

@@ -16,7 +16,7 @@ import { singleTap } from '../singleTap';
 
 export default function BoardingMethods({ onDone }) {
   const { t } = useTranslation();
-  const backgroundColor = useTheme().colors.primaryContainer;
+  const { fills } = useTheme();
   return (
     <>
       <Text
@@ -31,7 +31,7 @@ export default function BoardingMethods({ onDone }) {
         <Tap
           key={method}
           onPress={singleTap(() => passengerOn(method).then(onDone))}
-          style={[styles.method, { backgroundColor }]}
+          style={[styles.method, fills.primaryContainer]}
         >
           <Glyph name={METHOD_ICONS[method]} size={36} tone="primary" />
           <Text variant="headlineSmall" tone="onPrimaryContainer" style={layout.fill}>

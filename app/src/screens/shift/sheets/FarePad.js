@@ -1,7 +1,8 @@
 // The Fare sheet. The drop-off is already saved; this confirms or corrects what was paid.
 
-import { useCallback, useReducer, useState } from 'react';
+import { memo, useCallback, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { likelyMeterReadings } from '@andon/core/fare/meterReadings';
 import { formatYen } from '@andon/core/figures';
 import {
@@ -12,24 +13,21 @@ import {
   startEntry,
 } from '@andon/core/shift/fareEntry';
 import { MAX_FARE_YEN, PAYMENTS } from '@andon/core/vocabulary';
-import ActionButton from '../../../components/ActionButton';
-import IconTap from '../../../components/IconTap';
 import Notice from '../../../components/Notice';
 import { t, useTranslation } from '../../../i18n';
-import { saveFare, skipFare, undoPress } from '../../../stores/pressActions';
+import { saveFare, skipFare } from '../../../stores/pressActions';
 import { fareTableOf, useSettings } from '../../../stores/profileStore';
 import { useShift } from '../../../stores/shiftStore';
-import { spacing } from '../../../theme';
-import { singleTap } from '../singleTap';
 import AmountTab from './AmountTab';
 import ChipRow from './ChipRow';
+import FareButtons, { UndoDropOff } from './FareButtons';
 import Keypad from './Keypad';
 
 const USUAL_PICKUP_FEES = [0, 300, 400, 500];
 
 const paymentText = (payment) => t(`common.paymentsShort.${payment}`);
 
-export default function FarePad({ ride, travel, habit, onNextPassenger }) {
+export default memo(function FarePad({ ride, travel, habit, onNextPassenger }) {
   const { t } = useTranslation();
   const table = useSettings(fareTableOf);
   const pressFailure = useShift((state) => state.pressFailure);
@@ -40,6 +38,7 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
   // The driver's steps are replayed over the estimate, which late fixes may still raise.
   const entry = steps.reduce((last, step) => step(last), startEntry(ride, habit.pickupFeeYen));
   const onKey = useCallback((key) => addStep((last) => pressKey(last, key)), []);
+  const onField = useCallback((field) => addStep((last) => chooseField(last, field)), []);
   const problem = entryProblem(entry);
   const message =
     refused && problem ? t(`fare.${problem.code}`, { max: formatYen(MAX_FARE_YEN) }) : pressFailure;
@@ -49,25 +48,25 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
     tollYen: [0],
   }[entry.field];
 
-  function save() {
+  const save = useLatestCallback(() => {
     if (!problem) return saveFare(ride.id, { ...entry.amounts, payment: payment ?? habit.payment });
-    addStep((last) => chooseField(last, problem.field));
+    onField(problem.field);
     setRefused(true);
     return false;
-  }
+  });
 
   // A sheet that the driver never touched confirms nothing, so that ride stays flagged.
-  async function nextPassenger() {
+  const nextPassenger = useLatestCallback(async () => {
     if (await (steps.length > 0 || payment ? save() : skipFare())) onNextPassenger();
-  }
+  });
 
   const amountTab = (field, large) => (
     <AmountTab
-      title={t(`fare.${field}`)}
+      field={field}
       yen={entry.amounts[field]}
       large={large}
       chosen={entry.field === field}
-      onPress={() => addStep((last) => chooseField(last, field))}
+      onChoose={onField}
     />
   );
 
@@ -77,11 +76,7 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
       <View style={styles.row}>
         {amountTab('pickupFeeYen')}
         {amountTab('tollYen')}
-        <IconTap
-          icon="undo"
-          label={t('shift.undoPress', { press: t('shift.presses.passengerOff') })}
-          onPress={singleTap(undoPress)}
-        />
+        <UndoDropOff />
       </View>
       {message || quickAmounts.length === 0 ? (
         <Notice tint={message ? 'error' : 'info'}>{message ?? t('fare.noDistance')}</Notice>
@@ -103,28 +98,11 @@ export default function FarePad({ ride, travel, habit, onNextPassenger }) {
         value={payment ?? habit.payment}
         onChange={setPayment}
       />
-      <View style={styles.row}>
-        <ActionButton mode="text" onPress={singleTap(skipFare)} style={styles.action}>
-          {t('fare.skip')}
-        </ActionButton>
-        <ActionButton
-          mode="tonal"
-          onPress={singleTap(nextPassenger)}
-          style={[styles.action, styles.next]}
-        >
-          {t('fare.nextPassenger')}
-        </ActionButton>
-        <ActionButton onPress={singleTap(save)} style={[styles.action, styles.save]}>
-          {t('common.save')}
-        </ActionButton>
-      </View>
+      <FareButtons onNextPassenger={nextPassenger} onSave={save} style={styles.row} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  action: { height: 64, minWidth: 64, paddingHorizontal: spacing.xs },
-  next: { flexGrow: 1, flexShrink: 1 },
-  save: { flexGrow: 2, minWidth: 104 },
 });

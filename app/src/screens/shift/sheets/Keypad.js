@@ -18,7 +18,7 @@ const ROWS = [
 
 export default memo(function Keypad({ onKey }) {
   const { t } = useTranslation();
-  const backgroundColor = useTheme().colors.surfaceVariant;
+  const { fills } = useTheme();
   return ROWS.map((keys) => (
     <View key={keys[0]} style={styles.row}>
       {keys.map((key) => (
@@ -26,7 +26,7 @@ export default memo(function Keypad({ onKey }) {
           key={key}
           label={key === 'back' ? t('fare.deleteDigit') : key}
           onPress={() => onKey(key)}
-          style={[styles.key, { backgroundColor }]}
+          style={[styles.key, fills.surfaceVariant]}
         >
           {key === 'back' ? (
             <Glyph name="backspace-outline" size={30} tone="onSurface" />

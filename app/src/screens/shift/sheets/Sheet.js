@@ -9,6 +9,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../../components/layout';
 import { spacing } from '../../../theme';
+import Layer from '../Layer';
 
 const BRISK = { duration: 100 };
 
@@ -54,7 +55,7 @@ const Slab = memo(function Slab({ label, height, onDraggedAway, Content, onDone 
 });
 
 // `Content` is a component, not children, so that opening redraws nothing but the cover.
-export default function Sheet({ open, onDismiss, ...slab }) {
+export default memo(function Sheet({ open, onDismiss, ...slab }) {
   const backgroundColor = useTheme().colors.backdrop;
 
   useEffect(() => {
@@ -67,11 +68,11 @@ export default function Sheet({ open, onDismiss, ...slab }) {
   }, [open, onDismiss]);
 
   return (
-    <View aria-hidden={!open} style={[styles.cover, { backgroundColor }, !open && styles.away]}>
+    <Layer shown={open} style={{ backgroundColor }}>
       <Slab onDraggedAway={onDismiss} {...slab} />
-    </View>
+    </Layer>
   );
-}
+});
 
 const Background = ({ style }) => (
   <View style={[style, styles.background, { backgroundColor: useTheme().colors.surface }]} />
@@ -84,8 +85,6 @@ const Handle = () => (
 );
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', width: '100%', height: '100%' },
-  away: { left: '-300%', visibility: 'hidden' },
   background: { borderTopLeftRadius: spacing.xl, borderTopRightRadius: spacing.xl },
   handle: { alignItems: 'center', padding: spacing.sm },
   grip: { width: 40, height: 4, borderRadius: 2 },

@@ -1,8 +1,8 @@
 // The dashboard's two sheets: how the passenger was found, and the fare.
 
-import { useCallback } from 'react';
 import { openRide } from '@andon/core/shift/shiftLog';
 import { useTranslation } from '../../../i18n';
+import { useLagging } from '../../../stores/afterPaint';
 import { useHabit } from '../../../stores/dashboardHooks';
 import { skipFare } from '../../../stores/pressActions';
 import { useShift } from '../../../stores/shiftStore';
@@ -10,17 +10,22 @@ import BoardingMethods from './BoardingMethods';
 import FarePad from './FarePad';
 import Sheet from './Sheet';
 
-// Drawn while the passenger is still aboard.
+const rideToPay = ({ log, fareSheet }) =>
+  log && (log.rides.find(({ id }) => id === fareSheet?.rideId) ?? openRide(log));
+
+// Drawn while the passenger is still aboard, and taken down just after the sheet has closed.
 function FareOfRide({ onDone }) {
-  const { log, fareSheet } = useShift();
-  const ride = log && (log.rides.find(({ id }) => id === fareSheet?.rideId) ?? openRide(log));
+  const latest = useShift();
+  const earlier = useLagging(latest);
+  const shown = rideToPay(latest) ? latest : earlier;
+  const ride = rideToPay(shown);
   const habit = useHabit(ride);
   return (
     habit && (
       <FarePad
         key={ride.id}
         ride={ride}
-        travel={fareSheet?.travel}
+        travel={shown.fareSheet?.travel}
         habit={habit}
         onNextPassenger={onDone}
       />
@@ -28,10 +33,8 @@ function FareOfRide({ onDone }) {
   );
 }
 
-export default function ShiftSheets({ boarding, fareOpen, onBoarding }) {
+export default function ShiftSheets({ boarding, fareOpen, onBoarding, onBoarded }) {
   const { t } = useTranslation();
-  const beginBoarding = useCallback(() => onBoarding(true), [onBoarding]);
-  const endBoarding = useCallback(() => onBoarding(false), [onBoarding]);
   return (
     <>
       <Sheet
@@ -39,15 +42,15 @@ export default function ShiftSheets({ boarding, fareOpen, onBoarding }) {
         label={t('shift.howFound')}
         height={540}
         Content={BoardingMethods}
-        onDone={endBoarding}
-        onDismiss={endBoarding}
+        onDone={onBoarded}
+        onDismiss={onBoarded}
       />
       <Sheet
         open={fareOpen}
         label={t('fare.fareYen')}
         height={700}
         Content={FareOfRide}
-        onDone={beginBoarding}
+        onDone={onBoarding}
         onDismiss={skipFare}
       />
     </>
