@@ -1,7 +1,7 @@
 // Anything that can be pressed: large enough for a thumb, and it shows and feels the press.
 
 import { Pressable, StyleSheet } from 'react-native';
-import { feelTap } from '../stores/dashboardHooks';
+import { feelTap } from '../stores/deviceActions';
 import { size } from '../theme';
 
 export default function Tap({ role = 'button', label, style, onPress, disabled, ...props }) {

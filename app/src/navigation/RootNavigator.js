@@ -87,7 +87,7 @@ export default function RootNavigator() {
 
   // Fetched now, so that every screen still opens if the network drops later.
   useEffect(
-    () => (launched ? afterPaint(() => loadLaterParts().catch(() => {})) : undefined),
+    () => (launched ? afterPaint(() => loadLaterParts().catch(() => {}), 0) : undefined),
     [launched],
   );
 

@@ -1,13 +1,18 @@
 // Components whose code is loaded just after the first screen, so that it does not delay it.
 
 import { use } from 'react';
+import { create } from 'zustand';
 
-let parts = null;
+export const useLaterParts = create(() => null);
+
 let loading = null;
 
 export function loadLaterParts() {
   loading ??= import('./laterParts').then(
-    (loaded) => (parts = loaded),
+    (parts) => {
+      useLaterParts.setState(parts, true);
+      return parts;
+    },
     (error) => {
       // The failure is shown once, and "Try again" then fetches anew.
       setTimeout(() => (loading = null), 1000);
@@ -20,6 +25,6 @@ export function loadLaterParts() {
 // Unlike React.lazy, this draws at once when the code is already here.
 export const later = (name) =>
   function Later(props) {
-    const Part = (parts ?? use(loadLaterParts()))[name];
+    const Part = (useLaterParts() ?? use(loadLaterParts()))[name];
     return <Part {...props} />;
   };

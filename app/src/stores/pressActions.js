@@ -8,6 +8,7 @@ import { waitCellOf } from '@andon/core/shift/waitCell';
 import { isDispatched } from '@andon/core/vocabulary';
 import { feelFailure, feelSaved } from '../services/device/haptics';
 import { newId } from '../services/ids';
+import { PRESS_SOURCE } from '../services/logbook/logbook';
 import { undoLastPress, writePress } from '../services/logbook/pressWrites';
 import { notePoolable } from '../services/pool/poolQueue';
 import { trackerFor } from '../services/tracking/tracker';
@@ -22,7 +23,7 @@ const tracker = () => trackerFor(currentLogbook());
 // Resolves to whether the press was saved.
 async function commit(work) {
   try {
-    const { result: dashboard } = await currentLogbook().write(work, 'press');
+    const { result: dashboard } = await currentLogbook().write(work, PRESS_SOURCE);
     if (!dashboard) return false;
     useShift.setState({ ...dashboard, pressFailure: null });
     feelSaved();

@@ -13,6 +13,7 @@ import { storageProblem } from '../services/logbook/storageProblem';
 import { emptyAccountStores } from './accountStore';
 import { afterPaint } from './afterPaint';
 import { expectFeed, loadDriverWeather } from './alertStore';
+import { followHabit } from './habitStore';
 import { currentLogbook, useLogbook } from './logbookStore';
 import { followSettings, isSetUp, useSettings } from './profileStore';
 import { dismissMessage } from './promptStore';
@@ -53,7 +54,7 @@ export async function launch() {
     useLogbook.setState({ logbook });
     await followSettings(logbook);
     useSync.setState({ profileFetched: isSetUp(useSettings.getState()) });
-    stops.push(await followShift(logbook), followTracking(logbook));
+    stops.push(await followShift(logbook), followHabit(logbook), followTracking(logbook));
     useSession.setState({ status: 'open' });
     await loadDriverWeather(logbook);
     linkWhenLoaded(logbook, await followUnsent(logbook));

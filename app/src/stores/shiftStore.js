@@ -4,8 +4,9 @@ import { useMemo } from 'react';
 import { MINUTE_MS, dateOfShift, workingToday } from '@andon/core/calendar';
 import { sum } from '@andon/core/lists';
 import { dutyState } from '@andon/core/shift/presses';
-import { LOG_COLLECTIONS, logRevenueYen, logRideCount } from '@andon/core/shift/shiftLog';
+import { LOG_COLLECTIONS, logRevenueYen, logRideCount, openRide } from '@andon/core/shift/shiftLog';
 import { onForeground } from '../services/device/wakeUps';
+import { PRESS_SOURCE } from '../services/logbook/logbook';
 import { readDashboard } from '../services/logbook/pressWrites';
 import { readLatestShift, readLogsBetween } from '../services/logbook/shiftLogs';
 import { createAccountStore } from './accountStore';
@@ -22,6 +23,10 @@ export const useShift = createAccountStore({
 export const useDay = createAccountStore({ date: null, latestShift: null, logs: [] });
 
 export const useDutyState = () => useShift((state) => dutyState(state.log));
+
+// The ride under way, or the one that the Fare sheet is open for.
+export const rideToPay = ({ log, fareSheet }) =>
+  log && (log.rides.find(({ id }) => id === fareSheet?.rideId) ?? openRide(log));
 
 export function useTrackedElsewhere() {
   const deviceId = useLogbook((state) => state.logbook?.deviceId);
@@ -49,7 +54,7 @@ async function readDay(reader) {
 }
 
 export async function followShift(logbook) {
-  await mirror(logbook, useShift, readDashboard, (changes, source) => source !== 'press');
+  await mirror(logbook, useShift, readDashboard, (changes, source) => source !== PRESS_SOURCE);
   const refreshDay = await mirror(logbook, useDay, readDay, changesAny(LOG_COLLECTIONS));
   // "Today" also moves on by the clock alone.
   const timer = setInterval(refreshDay, MINUTE_MS);

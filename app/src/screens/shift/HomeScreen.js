@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { dutyState, returnLooksForgotten } from '@andon/core/shift/presses';
 import CrashGuard from '../../components/CrashGuard';
 import { layout } from '../../components/layout';
-import { later } from '../../navigation/later';
+import { later, useLaterParts } from '../../navigation/later';
 import { useLagging } from '../../stores/afterPaint';
 import { useNow } from '../../stores/clock';
-import { useScreenAwake } from '../../stores/dashboardHooks';
+import { useScreenAwake } from '../../stores/deviceActions';
 import { useShift } from '../../stores/shiftStore';
 import Dashboard from './Dashboard';
 
@@ -19,13 +19,15 @@ export default function HomeScreen() {
   const now = useNow();
   const latest = useShift();
   const onDuty = latest.log !== null;
-  const wasOnDuty = useLagging(onDuty, false);
+  // Also opens a sheet that is waiting for its code. React alone would hold it back 300 ms.
+  const sheetsLoaded = useLaterParts() !== null;
+  const settledOnDuty = useLagging(onDuty && sheetsLoaded, false);
   const fareOpen = latest.fareSheet !== null;
   const [boarding, setBoarding] = useState(false);
   if (boarding && dutyState(latest.log) !== 'vacant') setBoarding(false);
   const beginBoarding = useCallback(() => setBoarding(true), []);
   const endBoarding = useCallback(() => setBoarding(false), []);
-  useScreenAwake(wasOnDuty);
+  useScreenAwake(useLagging(onDuty, false));
 
   // The Fare sheet opens first, and what it covers follows.
   const earlier = useLagging(latest);
@@ -38,7 +40,7 @@ export default function HomeScreen() {
         <Dashboard state={beneath} onBoarding={beginBoarding} />
       </View>
       <CrashGuard part>
-        {(wasOnDuty || boarding || fareOpen) && (
+        {(settledOnDuty || boarding || fareOpen) && (
           <ShiftSheets
             boarding={boarding}
             fareOpen={fareOpen}

@@ -7,9 +7,14 @@ import { createReader } from './reader';
 import { inTransaction } from './transaction';
 import { createWriter } from './writer';
 
+export const PRESS_SOURCE = 'press';
+
 export async function createLogbook(database, { userId, deviceId, clock = Date.now }) {
   await migrate(database);
-  const enqueue = pLimit(1);
+  const enqueueNext = pLimit(1);
+  // Other work waits outside that queue, so a press never has more than one job ahead of it.
+  const waitOutside = pLimit(1);
+  const enqueue = (job) => waitOutside(() => enqueueNext(job));
   const reader = createReader(database, { userId, deviceId });
   const listeners = new Set();
 
@@ -31,7 +36,7 @@ export async function createLogbook(database, { userId, deviceId, clock = Date.n
     // Resolves to { result, changes } once the transaction is on disk. `source` lets a listener
     // skip the writes that it made itself.
     async write(work, source = 'edit') {
-      const outcome = await enqueue(() => transact(work));
+      const outcome = await (source === PRESS_SOURCE ? enqueueNext : enqueue)(() => transact(work));
       if (outcome.changes.length > 0) {
         // Called apart from the write, so a failing listener cannot make a saved edit look lost.
         for (const listener of listeners) queueMicrotask(() => listener(outcome.changes, source));

@@ -1,6 +1,6 @@
 import { japanTime, shiftLog } from '../../../../test/support/records';
 import { openNodeDatabase } from '../../../../test/support/sqlite';
-import { createLogbook } from './logbook';
+import { PRESS_SOURCE, createLogbook } from './logbook';
 import { readProfile, writeProfile } from './profile';
 import { readActiveLogs, readLatestShift, readLogsBetween, readReportLogs } from './shiftLogs';
 import { undoChanges } from './undo';
@@ -59,6 +59,17 @@ test('a failed transaction leaves nothing behind, and the next one works', async
   await expect(failing).rejects.toThrow('interrupted');
   await editRide({ tollYen: 720 });
   expect(await readRide()).toMatchObject({ fareYen: 2000, tollYen: 720 });
+});
+
+test('a press goes ahead of the work that is waiting', async () => {
+  const order = [];
+  const noting = (name) => async () => void order.push(name);
+  const busy = logbook.read(async () => {
+    logbook.write(noting('press'), PRESS_SOURCE);
+    order.push('under way');
+  });
+  await Promise.all([busy, logbook.write(noting('sync'), 'sync'), logbook.read(noting('read'))]);
+  expect(order).toEqual(['under way', 'press', 'sync', 'read']);
 });
 
 test('an edit is newer than the version before it, even when the clock went back', async () => {

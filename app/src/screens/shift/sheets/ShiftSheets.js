@@ -1,23 +1,19 @@
 // The dashboard's two sheets: how the passenger was found, and the fare.
 
-import { openRide } from '@andon/core/shift/shiftLog';
 import { useTranslation } from '../../../i18n';
 import { useLagging } from '../../../stores/afterPaint';
-import { useHabit } from '../../../stores/dashboardHooks';
+import { useHabit } from '../../../stores/habitStore';
 import { skipFare } from '../../../stores/pressActions';
-import { useShift } from '../../../stores/shiftStore';
+import { rideToPay, useShift } from '../../../stores/shiftStore';
 import BoardingMethods from './BoardingMethods';
 import FarePad from './FarePad';
 import Sheet from './Sheet';
-
-const rideToPay = ({ log, fareSheet }) =>
-  log && (log.rides.find(({ id }) => id === fareSheet?.rideId) ?? openRide(log));
 
 // Drawn while the passenger is still aboard, and taken down just after the sheet has closed.
 function FareOfRide({ onDone }) {
   const latest = useShift();
   const earlier = useLagging(latest);
-  const shown = rideToPay(latest) ? latest : earlier;
+  const shown = latest.fareSheet ? latest : earlier;
   const ride = rideToPay(shown);
   const habit = useHabit(ride);
   return (
