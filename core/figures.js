@@ -10,6 +10,9 @@ export const formatYen = (yen) => `${Math.round(yen) < 0 ? '−' : ''}¥${format
 
 export const formatKm = (metres) => `${(metres / 1000).toFixed(1)} km`;
 
+// Details on one line, leaving out the empty ones.
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');
+
 const sixtieths = (count) => String(Math.floor(count) % 60).padStart(2, '0');
 
 // Hours and minutes, as on the paper report: 19:05.

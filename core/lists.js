@@ -1,6 +1,8 @@
-// List helpers that Node 20 and Hermes lack.
+// List helpers, some of which Node 20 and Hermes lack.
 
 export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+export const idsOf = (records) => records.map((record) => record.id);
 
 export function groupBy(items, keyOf) {
   const groups = new Map();

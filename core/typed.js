@@ -3,6 +3,12 @@
 // NFKC turns full-width digits and signs into plain ones.
 export const plain = (text) => text.normalize('NFKC').trim();
 
+// A column's heading, whatever its letter case and spacing.
+export const headingKey = (text) =>
+  plain(text)
+    .toLowerCase()
+    .replace(/[\s_-]/g, '');
+
 // Shift_JIS decodes its yen sign as a backslash. A receipt closes an amount with a dash: ¥500-.
 const AMOUNT =
   /^(?:[¥\\]|JP[Y¥])?\s*(-?(?:[1-9]\d{0,2}(?:[, ]\d{3})+|\d+)(?:\.\d+)?)\s*(?:[円¥%-]|yen|JPY)?$/i;

@@ -2,7 +2,7 @@
 // nothing counts twice.
 
 import { dateOfShift } from '../calendar.js';
-import { groupBy, sum } from '../lists.js';
+import { groupBy, idsOf, sum } from '../lists.js';
 import { newReportFor } from '../records/blanks.js';
 import { isLive } from '../records/versions.js';
 import { lateReturn } from '../shift/presses.js';
@@ -12,8 +12,6 @@ import { createDoubleDayTest, isSameRow, spanOfRow } from './doubles.js';
 // What a plan needs to know of the logbook. `find` gives the stored record, live or deleted, for
 // each of idsToLookUp(file); `logs` are those on and next to the file's dates.
 export const EMPTY_LOGBOOK = { find: () => undefined, logs: [], isOnDuty: false };
-
-const idsOf = (records) => records.map((record) => record.id);
 
 export const idsToLookUp = ({ logs, fareTables, cellNames }) => ({
   shifts: logs.map((log) => log.shift.id),

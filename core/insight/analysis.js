@@ -1,7 +1,6 @@
 // The four tabs of Analysis: ranks the rows of the driver's records or the pool's, and shades them.
 
 import { METHODS } from '../vocabulary.js';
-import { countRides } from './legs.js';
 import { ownFigures } from './ownFigures.js';
 import { pooledFigures } from './pooledFigures.js';
 import { ridesIn } from './totals.js';
@@ -66,7 +65,7 @@ const inPeriod = (legs, { fromDate, toDate }) =>
   );
 
 export function analyse({ tab, legs, pool, filter }) {
-  const source = countRides(legs) < MIN_OWN_RIDES ? 'pooled' : 'own';
+  const source = ridesIn(legs) < MIN_OWN_RIDES ? 'pooled' : 'own';
   const figures =
     source === 'own'
       ? ownFigures(matching(inPeriod(legs, filter), filter))

@@ -5,8 +5,7 @@ import { HOUR_MS, MINUTE_MS, dateOfShift, hourOf, weekdayOf } from '../calendar.
 import { sum } from '../lists.js';
 import { cellOf } from '../places/cells.js';
 import { poolSampleOf } from '../pool/samples.js';
-import { finishedRides, rideRevenueYen } from '../shift/shiftLog.js';
-import { ridesIn } from './totals.js';
+import { finishedRides, hasLump, rideRevenueYen } from '../shift/shiftLog.js';
 
 const minutesIn = (parts) => sum(parts, (part) => part.minutes);
 
@@ -89,7 +88,7 @@ function departureOf({ shift, rides }) {
 export function legsOf(log) {
   const { shift, breaks } = log;
   // Rides are missing from such a day, so its hours would look idle.
-  if (shift.lumpRevenueYen > 0 || shift.lumpRides > 0) return [];
+  if (hasLump(shift)) return [];
 
   const legs = [];
   let since = { at: departureOf(log), dropOffCell: null };
@@ -109,5 +108,3 @@ export function legsOf(log) {
   const weekday = weekdayOf(date);
   return legs.map((leg) => ({ date, weekday, ...leg }));
 }
-
-export const countRides = ridesIn;

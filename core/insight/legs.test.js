@@ -3,7 +3,8 @@
 import { shiftLog } from '../../test/support/records.js';
 import { cellAt, dropOffIn, pickupIn } from '../../test/support/rideHistory.js';
 import { sum } from '../lists.js';
-import { countRides, legsOf } from './legs.js';
+import { legsOf } from './legs.js';
+import { ridesIn } from './totals.js';
 
 const [A, B] = [cellAt(0, 0), cellAt(1, 0)];
 const ride = (on, off, fields) => ({
@@ -52,7 +53,7 @@ test('time that led to no ride is kept, and is not a ride', () => {
     breaks: [{ start: 60, end: 70 }],
   });
   expect(minutesOf(legs)).toBe(80);
-  expect(countRides(legs)).toBe(1);
+  expect(ridesIn(legs)).toBe(1);
   expect(legs[1].weather).toBe('rain');
   expect(minutesOf(legsIn({ minutes: 45 }))).toBe(45);
 });
@@ -92,5 +93,5 @@ test.each([
 test('rides that overlap count their minutes once', () => {
   const legs = legsIn({ minutes: 60, rides: [ride(10, 40), ride(20, 30), ride(35, 50)] });
   expect(minutesOf(legs)).toBe(60);
-  expect(countRides(legs)).toBe(3);
+  expect(ridesIn(legs)).toBe(3);
 });

@@ -1,6 +1,6 @@
 // The body of the daily report, in the paper form's order. Rides are numbered through the report.
 
-import { finishedRides } from '../shift/shiftLog.js';
+import { finishedRides, hasLump } from '../shift/shiftLog.js';
 
 export const flaggedRides = (logs) =>
   logs.flatMap(finishedRides).filter((ride) => ride.needsReview);
@@ -23,7 +23,7 @@ export function reportRows(logs) {
     ];
     return [
       ...shiftRow('depart', hasTimes(shift)),
-      ...shiftRow('lump', shift.lumpRevenueYen > 0 || shift.lumpRides > 0),
+      ...shiftRow('lump', hasLump(shift)),
       ...between.sort((a, b) => a.at - b.at),
       ...shiftRow('return', shift.returnAt !== null),
     ];

@@ -11,6 +11,8 @@ export const finishedRides = (log) => log.rides.filter((ride) => ride.offAt !== 
 export const openRide = (log) => log.rides.findLast((ride) => ride.offAt === null) ?? null;
 export const openBreak = (log) => log.breaks.findLast((rest) => rest.endAt === null) ?? null;
 
+export const hasLump = (shift) => shift.lumpRevenueYen > 0 || shift.lumpRides > 0;
+
 export const logRevenueYen = (log) => log.shift.lumpRevenueYen + sum(log.rides, rideRevenueYen);
 export const logRideCount = (log) => log.shift.lumpRides + finishedRides(log).length;
 

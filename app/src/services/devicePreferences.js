@@ -1,5 +1,4 @@
-// What this phone remembers outside any account's database: who is signed in, and how the
-// first screen should look.
+// What this phone remembers outside any account's database: who is signed in, and its own id.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 

@@ -2,12 +2,12 @@
 // Loaded with import() after the first screen, and Firebase with it.
 
 import { MINUTE_MS } from '@andon/core/calendar';
+import { coalesce } from '../services/coalesce';
 import { onForeground, onNetworkChange } from '../services/device/wakeUps';
 import * as cloud from '../services/firebase/cloud';
 import { startSync } from '../services/sync/sync';
 import { purgeOldTracks } from '../services/tracking/trackRetention';
 import { followAlerts } from './alertStore';
-import { coalesce } from './coalesce';
 import { exchangeWithPool } from './poolStore';
 import { useShift } from './shiftStore';
 import { useSync } from './syncStore';

@@ -11,10 +11,10 @@ import {
   startOfDate,
 } from '@andon/core/calendar';
 import { legsOf } from '@andon/core/insight/legs';
+import { coalesce } from '../services/coalesce';
 import { readFirstInstant, readLogsBetween, readShiftLogs } from '../services/logbook/shiftLogs';
 import { createAccountStore } from './accountStore';
 import { afterPaint } from './afterPaint';
-import { coalesce } from './coalesce';
 import { currentLogbook, useLogbook } from './logbookStore';
 import { loadKeptPool } from './poolStore';
 import { useDay } from './shiftStore';

@@ -3,7 +3,7 @@
 
 import equal from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
-import { coalesce } from './coalesce';
+import { coalesce } from '../services/coalesce';
 import { useLogbook } from './logbookStore';
 
 let handedOver = null;

@@ -2,10 +2,10 @@
 
 import equal from 'fast-deep-equal';
 import { t } from '../i18n';
+import { coalesce } from '../services/coalesce';
 import { storageProblem } from '../services/logbook/storageProblem';
 import { undoChanges } from '../services/logbook/undo';
 import { createAccountStore } from './accountStore';
-import { coalesce } from './coalesce';
 import { announce } from './promptStore';
 
 export const useLogbook = createAccountStore({ logbook: null });

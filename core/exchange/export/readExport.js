@@ -4,7 +4,7 @@
 import * as v from 'valibot';
 import { cellId, collectionFields, versionFields } from '../../records/schemas.js';
 import { assembleShiftLogs } from '../../shift/shiftLog.js';
-import { plain } from '../../typed.js';
+import { headingKey, plain } from '../../typed.js';
 import { REGIONS } from '../../vocabulary.js';
 import { refuseIfAny } from '../problems.js';
 import { mapInSteps } from '../steps.js';
@@ -19,14 +19,9 @@ const CODE_OF_ISSUE = {
   max_length: 'too_long',
 };
 
-const keyOf = (name) =>
-  plain(name)
-    .toLowerCase()
-    .replace(/[\s_-]/g, '');
-
 function positionOf(column, header) {
-  const keys = column.names.map(keyOf);
-  return header.findIndex((name) => keys.includes(keyOf(name)));
+  const keys = column.names.map(headingKey);
+  return header.findIndex((name) => keys.includes(headingKey(name)));
 }
 
 const isHeader = (cells) => [KIND_COLUMN, ID_COLUMN].every((one) => positionOf(one, cells) >= 0);

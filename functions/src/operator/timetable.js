@@ -1,7 +1,7 @@
 // Reads a timetable of alerts from a spreadsheet's CSV. One bad row refuses the whole file.
 
 import { readTable } from '@andon/core/exchange/table';
-import { plain } from '@andon/core/typed';
+import { headingKey } from '@andon/core/typed';
 import { readAlert } from './typedAlert.js';
 
 const HEADINGS = {
@@ -25,12 +25,8 @@ function rowsOf(bytes) {
   }
 }
 
-function fieldOf(heading) {
-  const word = plain(heading)
-    .toLowerCase()
-    .replace(/[\s_-]/g, '');
-  return Object.keys(HEADINGS).find((field) => HEADINGS[field].includes(word));
-}
+const fieldOf = (heading) =>
+  Object.keys(HEADINGS).find((field) => HEADINGS[field].includes(headingKey(heading)));
 
 // The first row with two known headings, so that a title may stand above it.
 function findHeader(rows) {

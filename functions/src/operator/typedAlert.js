@@ -2,7 +2,7 @@
 // What cannot be read throws an error that names the cause.
 
 import { ALERT_KINDS, SEVERITIES, alertSchema } from '@andon/core/alerts/feed';
-import { DAY_MS, MINUTE_MS, startOfDate } from '@andon/core/calendar';
+import { DAY_MS, instantOn } from '@andon/core/calendar';
 import { parseDate } from '@andon/core/exchange/dates';
 import { parseClockMinutes, plain } from '@andon/core/typed';
 import * as v from 'valibot';
@@ -36,7 +36,7 @@ function readTime(what, text, dateText) {
   if (Number.isNaN(minutes)) throw new Error(`The ${what} "${text}" is not a time like 21:00.`);
   const date = parseDate(written);
   if (!date) throw new Error(`The date "${written}" is unclear. Write it like 2027-01-31.`);
-  return { date, instant: startOfDate(date) + minutes * MINUTE_MS };
+  return { date, instant: instantOn(date, minutes) };
 }
 
 export const readStart = ({ date = '', start }) => readTime('start', start, date);

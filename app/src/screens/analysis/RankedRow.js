@@ -1,6 +1,7 @@
 // One line of a ranking: its place, what it is, what stands behind it, and its figure.
 
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@andon/core/figures';
 import { layout } from '../../components/layout';
 import Rank from '../../components/Rank';
 import Tap from '../../components/Tap';
@@ -21,7 +22,7 @@ export default function RankedRow({ number, title, details, figure, onPress }) {
             {figure}
           </Text>
         </View>
-        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+        <Caption>{joinDetails(details)}</Caption>
       </View>
     </Row>
   );

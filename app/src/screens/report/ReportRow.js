@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf, dateOf } from '@andon/core/calendar';
-import { formatKm, formatYen } from '@andon/core/figures';
+import { formatKm, formatYen, joinDetails } from '@andon/core/figures';
 import { paymentText } from '@andon/core/report/lines';
 import {
   breakSpot,
@@ -21,8 +21,6 @@ import Text, { Caption } from '../../components/Text';
 import { formatDate, useTranslation } from '../../i18n';
 import { usePlaceNames } from '../../stores/placeNames';
 import { spacing } from '../../theme';
-
-const joined = (parts) => parts.filter(Boolean).join(' · ');
 
 function Stop({ at, spot }) {
   const { t } = useTranslation();
@@ -47,7 +45,7 @@ function RideRow({ ride, number, onPress }) {
       <View style={layout.row}>
         <Tag tint="info">{number}</Tag>
         <Caption style={layout.fill}>
-          {joined([
+          {joinDetails([
             ride.method && t(`common.methods.${ride.method}`),
             ride.distanceM > 0 && formatKm(ride.distanceM),
             paymentText(ride, t),
@@ -99,7 +97,7 @@ export default memo(function ReportRow({ row: { kind, ride, number, rest, shift 
   const atDepot = (icon, press, at, spot) => ({
     icon,
     title: t(`shift.presses.${press}`),
-    detail: joined([formatDate(dateOf(at)), nameSpot(spot)]),
+    detail: joinDetails([formatDate(dateOf(at)), nameSpot(spot)]),
     figure: clockOf(at),
   });
   const describe = {

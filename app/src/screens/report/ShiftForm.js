@@ -4,6 +4,7 @@ import { dateOfShift } from '@andon/core/calendar';
 import { shiftFields } from '@andon/core/records/schemas';
 import { hasTimes } from '@andon/core/report/rows';
 import { shiftTimes } from '@andon/core/report/typedTimes';
+import { hasLump } from '@andon/core/shift/shiftLog';
 import { WEATHERS } from '@andon/core/vocabulary';
 import { optionsFor } from '../../components/Choices';
 import DateEntry, { typedDate } from '../../components/form/DateEntry';
@@ -95,7 +96,7 @@ export default function ShiftForm({ log: { shift, rides }, logs, ...page }) {
         </Pair>
         {!active && <Caption>{t('report.nextDayHint')}</Caption>}
       </Panel>
-      {!active && (rides.length === 0 || shift.lumpRevenueYen > 0 || shift.lumpRides > 0) && (
+      {!active && (rides.length === 0 || hasLump(shift)) && (
         <Panel title={t('report.dayTotal')}>
           <Pair>
             <NumberEntry

@@ -1,6 +1,6 @@
 // Settings. Choices and switches save as they are tapped; figures have forms of their own.
 
-import { formatYen } from '@andon/core/figures';
+import { formatYen, joinDetails } from '@andon/core/figures';
 import { REGIONS } from '@andon/core/vocabulary';
 import Choices, { optionsFor } from '../../components/Choices';
 import Page from '../../components/Page';
@@ -43,9 +43,11 @@ export default function SettingsScreen({ navigation }) {
         {link(
           'Driver',
           'card-account-details',
-          [profile.driverName, profile.carNumber, t(`common.workPatterns.${profile.workPattern}`)]
-            .filter(Boolean)
-            .join(' · '),
+          joinDetails([
+            profile.driverName,
+            profile.carNumber,
+            t(`common.workPatterns.${profile.workPattern}`),
+          ]),
         )}
         {link('Exchange', 'swap-vertical', t('settings.exchangeSummary'))}
       </Panel>

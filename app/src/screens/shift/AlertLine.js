@@ -5,6 +5,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { clockOf } from '@andon/core/calendar';
+import { joinDetails } from '@andon/core/figures';
 import { WEATHERS } from '@andon/core/vocabulary';
 import Choices, { optionsFor } from '../../components/Choices';
 import Glyph from '../../components/Glyph';
@@ -35,9 +36,7 @@ function AlertPopup({ alerts, weather, onClose }) {
           <View style={layout.fill}>
             <Text variant="titleSmall">{wordsOf(alert, language)}</Text>
             <Caption>
-              {[alert.area, t('shift.until', { time: clockOf(alert.expiresAt) })]
-                .filter(Boolean)
-                .join(' · ')}
+              {joinDetails([alert.area, t('shift.until', { time: clockOf(alert.expiresAt) })])}
             </Caption>
           </View>
         </View>

@@ -1,5 +1,6 @@
 // Changes to whole reports and shifts. Each reads what it changes inside its own transaction.
 
+import { idsOf } from '@andon/core/lists';
 import { cutAtLongGap, mergeReports, splitByDay } from '@andon/core/report/regroup';
 import { readReportLogs, readShiftLogs } from './shiftLogs';
 
@@ -21,7 +22,6 @@ export async function writeCut(writer, shiftId, newId) {
 export async function removeShift(writer, shiftId) {
   const [log] = await readShiftLogs(writer, [shiftId]);
   if (!log) return;
-  const idsOf = (records) => records.map((record) => record.id);
   await writer.remove('rides', idsOf(log.rides));
   await writer.remove('breaks', idsOf(log.breaks));
   await writer.remove('shifts', [shiftId]);

@@ -1,6 +1,6 @@
 // Takes back a write's changes as a newer edit, so that the undo reaches other phones too.
 
-const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+import equal from 'fast-deep-equal';
 
 export async function undoChanges(writer, changes) {
   for (const { collection, id, before, after } of [...changes].reverse()) {
@@ -10,7 +10,7 @@ export async function undoChanges(writer, changes) {
       await writer.save(collection, [before]);
     } else if (await writer.get(collection, id)) {
       // Only the fields that this write changed go back: later edits of other fields stay.
-      const fields = Object.entries(before).filter(([key, old]) => !sameValue(old, after[key]));
+      const fields = Object.entries(before).filter(([key, old]) => !equal(old, after[key]));
       await writer.save(collection, [{ ...Object.fromEntries(fields), id }]);
     }
   }

@@ -1,5 +1,6 @@
 // Writes records inside one transaction, and lists what changed.
 
+import { idsOf } from '@andon/core/lists';
 import { invalidField } from '@andon/core/records/validation';
 import { isLive, isRepair, stampEdit, tombstone } from '@andon/core/records/versions';
 
@@ -75,8 +76,7 @@ export function createWriter(reader, now) {
 
   async function save(collection, records) {
     if (records.length === 0) return;
-    const ids = records.map((record) => record.id);
-    await saveOver(await reader.stored(collection, ids), collection, records);
+    await saveOver(await reader.stored(collection, idsOf(records)), collection, records);
   }
 
   return {

@@ -1,7 +1,7 @@
 // Takes in the server's records. One that this version cannot read is set aside, not dropped: a
 // later version of the app may understand it.
 
-import { groupBy } from '@andon/core/lists';
+import { groupBy, idsOf } from '@andon/core/lists';
 import { invalidField } from '@andon/core/records/validation';
 import { isNewer } from '@andon/core/records/versions';
 import equal from 'fast-deep-equal';
@@ -24,7 +24,7 @@ async function setAside({ database }, collection, unreadable, replaced) {
 
 export async function receive(writer, collection, records) {
   if (records.length === 0) return;
-  const ids = records.map((record) => record.id);
+  const ids = idsOf(records);
   const stored = new Map((await writer.stored(collection, ids)).map((own) => [own.id, own]));
   const edits = [];
   const echoes = [];

@@ -2,6 +2,7 @@
 // growing pause when it fails.
 
 import { MINUTE_MS, SECOND_MS } from '@andon/core/calendar';
+import { coalesce } from '../coalesce';
 
 const FIRST_PAUSE_MS = 5 * SECOND_MS;
 const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
@@ -9,8 +10,6 @@ const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
 // Returns the function that asks for a run. Work that never ends, such as listening, says that it
 // is well again by calling the function that it is handed.
 export function createJob(work, { life, onError, onWell }) {
-  let wanted = false;
-  let running = false;
   let failures = 0;
   let timer;
 
@@ -19,26 +18,19 @@ export function createJob(work, { life, onError, onWell }) {
     onWell();
   }
 
-  async function run() {
-    wanted = true;
-    if (running) return;
-    running = true;
+  const run = coalesce(async () => {
     clearTimeout(timer);
-    while (wanted && !life.ended) {
-      wanted = false;
-      try {
-        await work(well);
-        well();
-      } catch (error) {
-        failures += 1;
-        if (!life.ended) await onError(error);
-      }
+    if (life.ended) return;
+    try {
+      await work(well);
+      well();
+    } catch (error) {
+      const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS);
+      failures += 1;
+      if (!life.ended) await onError(error);
+      if (!life.ended) timer = setTimeout(run, pauseMs);
     }
-    running = false;
-    if (failures > 0 && !life.ended) {
-      timer = setTimeout(run, Math.min(FIRST_PAUSE_MS * 2 ** (failures - 1), LONGEST_PAUSE_MS));
-    }
-  }
+  });
 
   life.atEnd(() => clearTimeout(timer));
   return run;
