@@ -1,4 +1,5 @@
-// Every screen and sheet on a small phone: target sizes, contrast, names, and no raw text keys.
+// Every screen and sheet on a small phone: target sizes, contrast, names, no text past the edge and
+// no raw text keys.
 
 import AxeBuilder from '@axe-core/playwright';
 import { inventLogbook } from '../../dev/demo/logbook.js';
@@ -23,7 +24,23 @@ const smallTargets = (page, least) =>
       least,
     );
 
+const textPastEdge = (page) =>
+  page
+    .locator('[dir=auto]')
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => text.getBoundingClientRect().right > innerWidth)
+        .map((text) => text.textContent),
+    );
+
+// What a press has put away leaves the keyboard's reach a moment later.
+const nothingHiddenIsFocusable = () =>
+  [...document.querySelectorAll('[aria-hidden=true] button:not([inert] *)')].every(
+    (button) => !button.checkVisibility({ visibilityProperty: true }),
+  );
+
 const inspector = (page) => async (screen) => {
+  await page.waitForFunction(nothingHiddenIsFocusable);
   const onShift = SHIFT_SCREENS.test(screen);
   const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', ...(onShift ? ['wcag2aaa'] : [])];
   const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
@@ -31,6 +48,7 @@ const inspector = (page) => async (screen) => {
     nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
   );
   expect.soft(found, screen).toEqual([]);
+  expect.soft(await textPastEdge(page), screen).toEqual([]);
   expect.soft(await smallTargets(page, onShift ? 56 : 48), screen).toEqual([]);
   expect
     .soft(await page.locator('body').innerText(), screen)
@@ -45,6 +63,7 @@ for (const [locale, colorScheme] of [
     test(`${tour.name} in ${locale}, ${colorScheme}`, async ({ admin, newPhone }) => {
       test.slow();
       const login = newLogin();
+      login.email = `an.address.too.long.for.one.line.${login.email}`;
       if (tour === tourFull)
         await createDriver(admin, { login, logs: inventLogbook({ days: 60, now: Date.now() }) });
       const phone = await newPhone({ locale, colorScheme, viewport: { width: 360, height: 640 } });

@@ -40,6 +40,10 @@ export function Chip({
   );
 }
 
+// Fills two rows evenly, so that the last chip is not left on a row of its own.
+const evenRows = (count) =>
+  count > 3 && { minWidth: `${Math.floor(100 / (Math.ceil(count / 2) + 1))}%` };
+
 // Each option is { value, label, icon }.
 export default function Choices({ label, options, value, onChange, chipStyle }) {
   const several = Array.isArray(value);
@@ -57,7 +61,7 @@ export default function Choices({ label, options, value, onChange, chipStyle }) 
             key={option.value}
             role={several ? 'checkbox' : 'radio'}
             icon={option.icon}
-            style={chipStyle}
+            style={[evenRows(options.length), chipStyle]}
             chosen={several ? value.includes(option.value) : value === option.value}
             onPress={() => onChange(several ? toggled(option.value) : option.value)}
           >

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { size, spacing } from '../theme';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without minWidth, a browser lets one long word, such as an e-mail address, widen its row.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
   centredText: { textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

@@ -95,5 +95,5 @@ export default memo(function AlertLine() {
 const styles = StyleSheet.create({
   line: { minHeight: size.shiftTarget, paddingHorizontal: spacing.md },
   severe: { minHeight: 76, borderWidth: 3, paddingHorizontal: spacing.sm },
-  weather: { minHeight: 72, flexBasis: '45%', flexGrow: 1 },
+  weather: { minHeight: 72 },
 });

@@ -8,6 +8,7 @@ import { formatKm, formatYen } from '@andon/core/figures';
 import IconCircle from '../../components/IconCircle';
 import { layout } from '../../components/layout';
 import AreaMap from '../../components/map/AreaMap';
+import { Loading } from '../../components/Placard';
 import Rank, { rankPins } from '../../components/Rank';
 import Tag from '../../components/Tag';
 import Text, { Caption } from '../../components/Text';
@@ -22,6 +23,7 @@ const TITLE = 22;
 const ROW = 29;
 const REASON = 20;
 const SMALLEST_MAP = 90;
+const SPINNER = 100;
 
 function Suggestion({ suggestion, number, withReason, withSource }) {
   const { t } = useTranslation();
@@ -126,7 +128,7 @@ export default memo(function SuggestionCard() {
           aria-label={t('insight.suggestions')}
           style={[card, StyleSheet.absoluteFill, styles.card]}
         >
-          {advice && <Contents {...advice} height={height} />}
+          {advice ? <Contents {...advice} height={height} /> : height > SPINNER && <Loading />}
         </View>
       )}
     </View>
