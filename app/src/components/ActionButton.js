@@ -1,7 +1,7 @@
 // A labelled button. Paper's own is 40 pt tall and clips a long label; this one wraps it.
 
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator, useTheme } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { radius, spacing } from '../theme';
 import Glyph from './Glyph';
 import Tap from './Tap';

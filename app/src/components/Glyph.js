@@ -3,7 +3,7 @@
 // each icon.
 
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useIconFont } from '../stores/fontStore';
 
@@ -16,13 +16,14 @@ const boxOf = (size, fontFamily) =>
 export default memo(function Glyph({ name, size = 24, tone = 'onSurfaceVariant', color }) {
   const { inks } = useTheme();
   const { fontFamily, glyphMap } = useIconFont();
+  if (!glyphMap) return <View style={{ width: size, height: size }} />;
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       style={[styles.glyph, color ? { color } : inks[tone], boxOf(size, fontFamily)]}
     >
-      {glyphMap && String.fromCodePoint(glyphMap[name])}
+      {String.fromCodePoint(glyphMap[name])}
     </Text>
   );
 });

@@ -10,20 +10,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { joinDetails } from '@andon/core/figures';
 import { APP_NAME } from '../branding';
+import CrashGuard from '../components/CrashGuard';
 import { layout } from '../components/layout';
-import Prompts from '../components/Prompts';
 import { useTranslation } from '../i18n';
 import LaunchFailedScreen from '../screens/account/LaunchFailedScreen';
 import { afterPaint, useSettled } from '../stores/afterPaint';
+import { usePrompts } from '../stores/promptStore';
 import { useLaunched } from '../stores/sessionStore';
 import { useStage } from '../stores/stageStore';
-import { loadLaterParts } from './later';
+import { later, loadLaterParts } from './later';
 import { linkingFor } from './linking';
 import { useMenu } from './menuState';
 import { STAGES } from './routes';
 import SideMenu from './SideMenu';
 
+const Prompts = later('Prompts');
 const Stack = createNativeStackNavigator();
 
 // The height of what a screen keeps at its bottom: Home's two rows of buttons, or a form's Save.
@@ -32,7 +35,12 @@ const FORM_BUTTON = 68;
 
 function PromptsAboveButtons() {
   const atHome = useMenu((state) => state.routeName === 'Home');
-  return <Prompts clearance={atHome ? HOME_BUTTONS : FORM_BUTTON} />;
+  const wanted = usePrompts(({ message, question }) => Boolean(message || question));
+  return (
+    <CrashGuard part>
+      {wanted && <Prompts clearance={atHome ? HOME_BUTTONS : FORM_BUTTON} />}
+    </CrashGuard>
+  );
 }
 
 const Screens = memo(function Screens({ stage }) {
@@ -51,7 +59,8 @@ const Screens = memo(function Screens({ stage }) {
         [base, colors.background],
       )}
       documentTitle={{
-        formatter: (options) => `${options?.title} · ${APP_NAME[language]}`,
+        formatter: (_, route) =>
+          joinDetails([route && t(`common.screens.${route.name}`), APP_NAME[language]]),
       }}
       onReady={noteRoute}
       onStateChange={noteRoute}
@@ -61,12 +70,7 @@ const Screens = memo(function Screens({ stage }) {
         <View role="main" style={layout.fill}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {STAGES[stage].map((screen) => (
-              <Stack.Screen
-                key={screen.name}
-                name={screen.name}
-                component={screen.Framed}
-                options={{ title: t(`common.screens.${screen.name}`) }}
-              />
+              <Stack.Screen key={screen.name} name={screen.name} component={screen.Framed} />
             ))}
           </Stack.Navigator>
           <PromptsAboveButtons />

@@ -11,9 +11,7 @@ export default function ScreenFrame({ name, Screen, ownBar, menuIcon, route, nav
   const launched = useLaunched();
   return (
     <>
-      {!(ownBar && launched) && (
-        <TopBar title={t(`common.screens.${name}`)} withMenu={Boolean(menuIcon)} />
-      )}
+      {!ownBar && <TopBar title={t(`common.screens.${name}`)} withMenu={Boolean(menuIcon)} />}
       <CrashGuard>
         {launched ? <Screen route={route} navigation={navigation} /> : <Loading />}
       </CrashGuard>

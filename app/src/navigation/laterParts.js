@@ -5,6 +5,7 @@ import '@andon/core/records/validation';
 import '@shopify/flash-list';
 import 'uuid';
 
+export { default as Prompts } from '../components/Prompts';
 export { default as CreditsScreen } from '../screens/about/CreditsScreen';
 export { default as PrivacyScreen } from '../screens/about/PrivacyScreen';
 export { default as DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
@@ -27,5 +28,6 @@ export { default as PayScreen } from '../screens/settings/PayScreen';
 export { default as SettingsScreen } from '../screens/settings/SettingsScreen';
 export { default as SetupScreen } from '../screens/setup/SetupScreen';
 export { default as LateReturnPopup } from '../screens/shift/LateReturnPopup';
+export { default as ReadAhead } from '../screens/shift/ReadAhead';
 export { default as ShiftSheets } from '../screens/shift/sheets/ShiftSheets';
 export { default as SuggestionCard } from '../screens/shift/SuggestionCard';

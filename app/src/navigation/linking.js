@@ -10,6 +10,8 @@ export const linkingFor = (stage) => ({
     initialRouteName: STAGES[stage][0].name,
     screens: Object.fromEntries(STAGES[stage].map(({ name, path }) => [name, path])),
   },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/\?\//, '/'), config),
+  // A plain launch need not compile every screen's pattern.
+  getStateFromPath: (path, config) =>
+    path === '/' ? undefined : getStateFromPath(path.replace(/^\/\?\//, '/'), config),
   getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/(?=.)/, '/?/'),
 });

@@ -16,7 +16,7 @@ import VacantFace from './VacantFace';
 const rideOf = ({ log }) => log && openRide(log);
 
 // `state` is the shift store's. The face that is out of sight follows it a moment later.
-export default memo(function Dashboard({ state, onBoarding }) {
+export default memo(function Dashboard({ state, covered, onBoarding }) {
   const { bottom } = useSafeAreaInsets();
   const earlier = useLagging(state, null);
   const occupied = rideOf(state) !== null;
@@ -24,11 +24,13 @@ export default memo(function Dashboard({ state, onBoarding }) {
 
   return (
     <>
-      <DashboardBar />
-      <View style={[layout.wide, styles.dashboard, { marginBottom: bottom }]}>
-        <DashboardNotice />
+      <View inert={covered} style={layout.stack}>
+        <DashboardBar />
+        <DashboardNotice style={column} />
+      </View>
+      <View style={[column, styles.faces, { marginBottom: bottom }]}>
         <View style={layout.fill}>
-          <Layer shown={!occupied} style={layout.stack}>
+          <Layer shown={!occupied} inert={covered || occupied} style={layout.stack}>
             {vacant && <VacantFace state={vacant} onBoarding={onBoarding} />}
           </Layer>
           <Layer shown={occupied} style={layout.stack}>
@@ -41,10 +43,8 @@ export default memo(function Dashboard({ state, onBoarding }) {
 });
 
 const styles = StyleSheet.create({
-  dashboard: {
-    flex: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    gap: spacing.sm,
-  },
+  margins: { paddingHorizontal: spacing.md },
+  faces: { flex: 1, paddingVertical: spacing.sm },
 });
+
+const column = [layout.wide, styles.margins];

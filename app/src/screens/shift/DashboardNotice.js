@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
+import { View } from 'react-native';
 import LocationNotice from '../../components/LocationNotice';
 import Notice from '../../components/Notice';
 import RestoreProgress from '../../components/RestoreProgress';
@@ -10,7 +11,7 @@ import { useShift, useTrackedElsewhere } from '../../stores/shiftStore';
 import { useSync } from '../../stores/syncStore';
 import { recheckLocation, useLocationAccess, useTracking } from '../../stores/trackingStore';
 
-export default memo(function DashboardNotice() {
+function useNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pressFailure = useShift((state) => state.pressFailure);
@@ -50,4 +51,9 @@ export default memo(function DashboardNotice() {
     return <LocationNotice access={access} onDismiss={() => setWarned(true)} />;
   }
   return null;
+}
+
+export default memo(function DashboardNotice({ style }) {
+  const notice = useNotice();
+  return notice && <View style={style}>{notice}</View>;
 });

@@ -36,8 +36,8 @@ export default function HomeScreen() {
 
   return (
     <>
-      <View aria-hidden={covered} inert={covered} style={layout.fill}>
-        <Dashboard state={beneath} onBoarding={beginBoarding} />
+      <View aria-hidden={covered} style={layout.fill}>
+        <Dashboard state={beneath} covered={covered} onBoarding={beginBoarding} />
       </View>
       <CrashGuard part>
         {(settledOnDuty || boarding || fareOpen) && (

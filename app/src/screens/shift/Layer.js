@@ -4,14 +4,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useLagging } from '../../stores/afterPaint';
 
-export default function Layer({ shown, style, children }) {
+export default function Layer({ shown, style, ...props }) {
   const wasShown = useLagging(shown);
   const away = !shown && [styles.away, !wasShown && styles.unfocusable];
-  return (
-    <View aria-hidden={!shown} style={[styles.layer, style, away]}>
-      {children}
-    </View>
-  );
+  return <View aria-hidden={!shown} style={[styles.layer, style, away]} {...props} />;
 }
 
 const styles = StyleSheet.create({

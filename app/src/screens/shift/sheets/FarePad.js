@@ -42,8 +42,10 @@ export default memo(function FarePad({ ride, travel, habit, onNextPassenger }) {
   const problem = entryProblem(entry);
   const message =
     refused && problem ? t(`fare.${problem.code}`, { max: formatYen(MAX_FARE_YEN) }) : pressFailure;
+  // Any distance will do while the ride goes on: it has the chips drawn ahead.
+  const distanceM = ride.offAt === null ? 1 : ride.distanceM;
   const quickAmounts = {
-    fareYen: likelyMeterReadings(table, { ...travel, distanceM: ride.distanceM }, ride.onAt),
+    fareYen: likelyMeterReadings(table, { ...travel, distanceM }, ride.onAt),
     pickupFeeYen: USUAL_PICKUP_FEES,
     tollYen: [0],
   }[entry.field];
