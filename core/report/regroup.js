@@ -2,7 +2,7 @@
 // is in. Shifts are saved whole, because a stand-in shift has no stored version to edit.
 
 import { DAY_MS, HOUR_MS, dateOfShift } from '../calendar.js';
-import { groupBy, sum } from '../lists.js';
+import { groupBy, idsOf, sum } from '../lists.js';
 import { newReportFor } from '../records/blanks.js';
 import { tombstone } from '../records/versions.js';
 import { lastPressAt } from '../shift/shiftLog.js';
@@ -17,7 +17,7 @@ export const groupIntoReports = (logs) => [...groupBy(logs, (log) => log.shift.r
 
 function fileUnder(reportId, logs, mergedFrom = null) {
   const shifts = logs.map((log) => ({ ...log.shift, reportId }));
-  const shiftIds = shifts.map((shift) => shift.id);
+  const shiftIds = idsOf(shifts);
   return { shifts, report: { ...newReportFor(shifts[0]), shiftIds, mergedFrom } };
 }
 

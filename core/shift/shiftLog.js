@@ -1,6 +1,6 @@
 // A shift log is { shift, rides, breaks }, each list in time order: the unit that rules work on.
 
-import { groupBy, sum } from '../lists.js';
+import { groupBy, idsOf, sum } from '../lists.js';
 import { newShift } from '../records/blanks.js';
 
 export const LOG_COLLECTIONS = ['shifts', 'rides', 'breaks'];
@@ -46,7 +46,7 @@ const inOrderOf = (time) => (a, b) => a[time] - b[time] || (a.id < b.id ? -1 : 1
 export function assembleShiftLogs({ userId, shifts, rides, breaks }) {
   const ridesByShift = groupBy(rides, (ride) => ride.shiftId);
   const breaksByShift = groupBy(breaks, (rest) => rest.shiftId);
-  const known = new Set(shifts.map((shift) => shift.id));
+  const known = new Set(idsOf(shifts));
   const standIns = [...ridesByShift]
     .filter(([shiftId]) => !known.has(shiftId))
     .map(([shiftId, orphans]) => standInShift(shiftId, userId, orphans));

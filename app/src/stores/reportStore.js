@@ -1,6 +1,7 @@
 // Reading and correcting daily reports. Every correction can be undone.
 
 import { dateOf, dateOfShift, firstOfMonth, lastOfMonth, plusDays } from '@andon/core/calendar';
+import { idsOf } from '@andon/core/lists';
 import { newReportFor } from '@andon/core/records/blanks';
 import { shiftClash } from '@andon/core/report/clashes';
 import { groupIntoReports } from '@andon/core/report/regroup';
@@ -58,7 +59,7 @@ export const saveShift = (shift, changed, weather) =>
     await correct(writer, 'shifts', shift, changed);
     const shifts = (await readReportLogs(writer, shift.reportId)).map((log) => log.shift);
     if (shifts.length > 0) {
-      const filed = { date: dateOfShift(shifts[0]), shiftIds: shifts.map(({ id }) => id) };
+      const filed = { date: dateOfShift(shifts[0]), shiftIds: idsOf(shifts) };
       await correct(writer, 'reports', newReportFor(shifts[0]), filed);
     }
     if (!weather) return;

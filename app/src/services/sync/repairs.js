@@ -1,6 +1,7 @@
 // Ends what two phones left unfinished. Collections arrive apart, so what looks wrong here may
 // only be half of the news: the server is asked about every record involved before any is changed.
 
+import { idsOf } from '@andon/core/lists';
 import { endRivals } from '@andon/core/shift/rivalShifts';
 import equal from 'fast-deep-equal';
 import { readShiftLogs } from '../logbook/shiftLogs';
@@ -14,7 +15,7 @@ async function findRepairs(reader) {
   );
   const wanted = unfinished.map((row) => row.shiftId);
   // Rides whose shift has not arrived yet are left alone.
-  const shiftIds = (await reader.stored('shifts', wanted)).map((shift) => shift.id);
+  const shiftIds = idsOf(await reader.stored('shifts', wanted));
   const rows = unfinished.filter((row) => row.collection !== 'shifts');
   return {
     repairs: endRivals(await readShiftLogs(reader, shiftIds), reader.deviceId),

@@ -1,6 +1,7 @@
 // Tracks stay on the phone for 30 days after their closed shift was uploaded, and no longer.
 
 import { DAY_MS } from '@andon/core/calendar';
+import { idsOf } from '@andon/core/lists';
 import { listTrackedShiftIds, removeTrack } from './trackFiles';
 import { TRACKING_SOURCE, isUploaded } from './trackedShift';
 
@@ -22,7 +23,7 @@ export async function purgeOldTracks(logbook, now) {
       }
     }
     await writer.setLocal(UPLOADED_KEY, uploadedAt);
-    return shifts.map(({ id }) => id).filter((id) => now - (uploadedAt[id] ?? now) < KEPT_MS);
+    return idsOf(shifts).filter((id) => now - (uploadedAt[id] ?? now) < KEPT_MS);
   }, TRACKING_SOURCE);
 
   for (const shiftId of shiftIds) {
