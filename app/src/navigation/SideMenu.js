@@ -10,8 +10,11 @@ import Text from '../components/Text';
 import { useTranslation } from '../i18n';
 import { useSession } from '../stores/sessionStore';
 import { radius, size, spacing } from '../theme';
+import { unhurried } from './later';
 import { closeMenu, useMenu, useMenuPinned } from './menuState';
 import { STAGES } from './routes';
+
+const ReadAhead = unhurried('ReadAhead');
 
 function MenuColumn({ navigation }) {
   const { routeName } = useMenu();
@@ -78,6 +81,7 @@ export default function SideMenu(props) {
           contentContainerStyle={styles.column}
         >
           <MenuColumn {...props} />
+          <ReadAhead />
         </Modal>
       </Portal>
     )

@@ -2,6 +2,7 @@
 
 import { use } from 'react';
 import { create } from 'zustand';
+import { useLagging } from '../stores/afterPaint';
 
 export const useLaterParts = create(() => null);
 
@@ -27,4 +28,11 @@ export const later = (name) =>
   function Later(props) {
     const Part = (useLaterParts() ?? use(loadLaterParts()))[name];
     return <Part {...props} />;
+  };
+
+// For a part that nothing waits for: it is left out until the screen around it has been drawn.
+export const unhurried = (name) =>
+  function Unhurried() {
+    const Part = useLagging(useLaterParts(), null)?.[name];
+    return Part && <Part />;
   };

@@ -28,6 +28,6 @@ export { default as PayScreen } from '../screens/settings/PayScreen';
 export { default as SettingsScreen } from '../screens/settings/SettingsScreen';
 export { default as SetupScreen } from '../screens/setup/SetupScreen';
 export { default as LateReturnPopup } from '../screens/shift/LateReturnPopup';
-export { default as ReadAhead } from '../screens/shift/ReadAhead';
 export { default as ShiftSheets } from '../screens/shift/sheets/ShiftSheets';
 export { default as SuggestionCard } from '../screens/shift/SuggestionCard';
+export { default as ReadAhead } from './ReadAhead';

@@ -1,5 +1,6 @@
 import { act, create } from 'react-test-renderer';
 import { shiftLog } from '../../../test/support/records';
+import { expectToShow } from '../../../test/support/rendering';
 import { openNodeDatabase } from '../../../test/support/sqlite';
 import { createLogbook } from '../services/logbook/logbook';
 import { useLegs } from './legsStore';
@@ -24,12 +25,7 @@ test('legs follow the logbook, and reach further back only when asked', async ()
     });
     return logbook.write((writer) => writer.apply({ shifts: [shift], rides }));
   };
-  async function expectFares(fares) {
-    for (let tries = 0; screen.toJSON() !== fares && tries < 200; tries += 1) {
-      await act(() => new Promise((resolve) => setTimeout(resolve, 25)));
-    }
-    expect(screen.toJSON()).toBe(fares);
-  }
+  const expectFares = (fares) => expectToShow(screen, fares);
 
   await record('2026-03-10', 500);
   const screen = await act(async () => create(<Fares since="2025-06-15" />));

@@ -1,49 +1,47 @@
-// How a screen reads the logbook: `read(reader, ...args)` runs now and after every change. The
-// arguments are plain JSON values.
+// How a screen reads the logbook: `read(reader)` runs now and after every change, once for all the
+// screens that ask with the same key.
 
-import equal from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
-import { coalesce } from '../services/coalesce';
+import { QueryClient, useQuery } from '@tanstack/react-query';
+import { SECOND_MS } from '@andon/core/calendar';
 import { useLogbook } from './logbookStore';
 
-let handedOver = null;
+const client = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // An answer stays true until a change, and needs no network.
+      staleTime: Infinity,
+      networkMode: 'always',
+      retry: false,
+      // Just long enough to pass from one screen to the next.
+      gcTime: SECOND_MS,
+    },
+  },
+});
 
-// Gives the query of the screen that opens next its first answer, so that it is drawn in one go.
-export function handOver(data, read, ...args) {
-  handedOver = { read, answer: { data, key: JSON.stringify(args) } };
+function follow({ logbook }) {
+  client.clear();
+  logbook?.subscribe(() => {
+    client.removeQueries({ type: 'inactive' });
+    // A read that is still unanswered stands behind this change in the logbook's queue.
+    client.invalidateQueries({}, { cancelRefetch: false });
+  });
 }
 
-export function useLogbookQuery(read, ...args) {
+follow(useLogbook.getState());
+useLogbook.subscribe(follow);
+
+// Gives the screen that opens next its first answer, so that it is drawn in one go. It still reads
+// for itself, in case a change was on its way.
+export function handOver(queryKey, data) {
+  client.setQueryData(queryKey, data);
+  client.invalidateQueries({ queryKey });
+}
+
+export function useLogbookQuery(queryKey, read) {
   const logbook = useLogbook((state) => state.logbook);
-  const key = JSON.stringify(args);
-  const [attempt, setAttempt] = useState(0);
-  const [answer, setAnswer] = useState(handedOver?.read === read ? handedOver.answer : {});
-
-  useEffect(() => {
-    handedOver = null;
-    if (!logbook) return undefined;
-    let wanted = true;
-    const refresh = coalesce(async () => {
-      const next = await logbook
-        .read((reader) => read(reader, ...JSON.parse(key)))
-        .then(
-          (data) => ({ data, key }),
-          (error) => ({ error, key }),
-        );
-      if (wanted) setAnswer((last) => (equal(last, next) ? last : next));
-    });
-    refresh();
-    const unsubscribe = logbook.subscribe(refresh);
-    return () => {
-      wanted = false;
-      unsubscribe();
-    };
-  }, [logbook, read, key, attempt]);
-
-  return {
-    ...(answer.key === key && answer),
-    everAnswered: 'key' in answer,
-    handOver: () => (handedOver = { read, answer }),
-    retry: () => setAttempt(attempt + 1),
-  };
+  const { data, error, refetch } = useQuery(
+    { queryKey, queryFn: () => logbook.read(read), enabled: logbook !== null },
+    client,
+  );
+  return { data: error ? undefined : data, error, retry: () => refetch() };
 }

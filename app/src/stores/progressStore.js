@@ -14,5 +14,7 @@ async function readProgress(reader, today, closingDay) {
   return summariseProgress(logs, { today, closingDay, now: Date.now() });
 }
 
-export const useProgress = () =>
-  useLogbookQuery(readProgress, useToday().date, useProfile().closingDay);
+export function useProgress() {
+  const asked = [useToday().date, useProfile().closingDay];
+  return useLogbookQuery(['progress', ...asked], (reader) => readProgress(reader, ...asked));
+}

@@ -21,14 +21,16 @@ const NEARBY_DAYS = 3;
 const readAround = (reader, from, to) =>
   readReportsBetween(reader, plusDays(from, -NEARBY_DAYS), plusDays(to, NEARBY_DAYS));
 
-export const useReport = (reportId) => useLogbookQuery(readReportLogs, reportId);
-export const handOverReport = (logs) => handOver(logs, readReportLogs, logs[0].shift.reportId);
+export const useReport = (reportId) =>
+  useLogbookQuery(['report', reportId], (reader) => readReportLogs(reader, reportId));
+
+export const handOverReport = (logs) => handOver(['report', logs[0].shift.reportId], logs);
 
 // The month's reports and their neighbours, each whole.
-const readReportsAround = async (reader, month) =>
-  groupIntoReports(await readAround(reader, month, lastOfMonth(month)));
-
-export const useReportsAround = (month) => useLogbookQuery(readReportsAround, month);
+export const useReportsAround = (month) =>
+  useLogbookQuery(['month', month], (reader) =>
+    readAround(reader, month, lastOfMonth(month)).then(groupIntoReports),
+  );
 
 export const useLatestMonth = () =>
   useDay(({ latestShift }) => firstOfMonth(dateOf(latestShift?.departAt ?? Date.now())));

@@ -6,7 +6,7 @@ import { canMerge } from '@andon/core/report/regroup';
 import ActionButton from '../../components/ActionButton';
 import AdSlot from '../../components/AdSlot';
 import ListPage from '../../components/ListPage';
-import Placard, { Loading, Unanswered } from '../../components/Placard';
+import Placard, { Unanswered } from '../../components/Placard';
 import RestoreProgress from '../../components/RestoreProgress';
 import { useTranslation } from '../../i18n';
 import { useLatestMonth, useReportsAround } from '../../stores/reportStore';
@@ -37,7 +37,8 @@ export default function HistoryScreen({ route, navigation }) {
   const month = MONTH.test(asked) ? firstOfMonth(asked) : latestMonth;
   const query = useReportsAround(month);
   const { items, logs } = useMemo(() => listMonth(query.data ?? [], month), [query.data, month]);
-  if (!query.everAnswered) return <Loading />;
+  // Once the driver steps through the months, the steps stay in place while each is read.
+  if (!query.data && !asked) return <Unanswered query={query} />;
 
   return (
     <ListPage

@@ -1,48 +1,42 @@
 // The small buttons above the main one, while no passenger is aboard.
 
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { MINUTE_MS } from '@andon/core/calendar';
 import { openBreak } from '@andon/core/shift/shiftLog';
 import { layout } from '../../components/layout';
 import { useLargeText } from '../../components/useTextScale';
 import { useTranslation } from '../../i18n';
-import { later, useLaterParts } from '../../navigation/later';
-import { useLagging } from '../../stores/afterPaint';
+import { unhurried } from '../../navigation/later';
 import { useNow } from '../../stores/clock';
 import { endBreak, startBreak } from '../../stores/pressActions';
 import { useTrackedElsewhere } from '../../stores/shiftStore';
 import SideButton from './SideButton';
 import UndoButton from './UndoButton';
 
-const ReadAhead = later('ReadAhead');
+const ReadAhead = unhurried('ReadAhead');
 
 const UNDO_RETURN_MS = 10 * MINUTE_MS;
 
-const LinkButton = memo(function LinkButton({ icon, screen, ahead, ...params }) {
+const LinkButton = memo(function LinkButton({ icon, screen, ...params }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  function open() {
-    ahead?.current?.[screen]();
-    navigation.navigate(screen, params);
-  }
+  const open = () => navigation.navigate(screen, params);
   return <SideButton icon={icon} text={t(`shift.links.${screen}`)} onPress={open} />;
 });
 
 function OffDutyButtons({ lastPress }) {
   const now = useNow();
-  const ahead = useRef(null);
-  const settled = useLagging(useLaterParts() !== null, false);
   const roomForFour = !useLargeText();
   const justReturned = lastPress !== null && now - lastPress.at < UNDO_RETURN_MS;
   return (
     <>
       {justReturned && <UndoButton lastPress={lastPress} />}
-      <LinkButton icon="book-open-variant" screen="History" ahead={ahead} />
+      <LinkButton icon="book-open-variant" screen="History" />
       {(roomForFour || !justReturned) && <LinkButton icon="map-search" screen="Analysis" />}
-      <LinkButton icon="chart-bar" screen="Progress" ahead={ahead} />
-      {settled && <ReadAhead ref={ahead} />}
+      <LinkButton icon="chart-bar" screen="Progress" />
+      <ReadAhead />
     </>
   );
 }
