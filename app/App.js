@@ -2,7 +2,6 @@
 
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/CrashGuard';
 import Glyph from './src/components/Glyph';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -18,13 +17,11 @@ export default function App() {
   const theme = useAppearance();
 
   return (
-    <SafeAreaProvider>
-      <PaperProvider theme={theme} settings={paperSettings}>
-        <StatusBar style="light" />
-        <CrashGuard>
-          <RootNavigator />
-        </CrashGuard>
-      </PaperProvider>
-    </SafeAreaProvider>
+    <PaperProvider theme={theme} settings={paperSettings}>
+      <StatusBar style="light" />
+      <CrashGuard>
+        <RootNavigator />
+      </CrashGuard>
+    </PaperProvider>
   );
 }

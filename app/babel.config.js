@@ -2,5 +2,11 @@
 
 module.exports = {
   presets: ['babel-preset-expo'],
+  overrides: [
+    {
+      test: (file) => file?.startsWith(__dirname) && !file.includes('node_modules'),
+      plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
+    },
+  ],
   env: { production: { plugins: ['react-native-paper/babel'] } },
 };
