@@ -3,7 +3,9 @@
 // Set up now, while the app is idle, instead of at the first press or list.
 import '@andon/core/records/validation';
 import '@shopify/flash-list';
+import 'expo-haptics';
 import 'uuid';
+import '../components/ActionButton';
 
 export { default as Prompts } from '../components/Prompts';
 export { default as CreditsScreen } from '../screens/about/CreditsScreen';

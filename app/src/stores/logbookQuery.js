@@ -3,6 +3,8 @@
 
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '@andon/core/calendar';
+import { PRESS_SOURCE } from '../services/logbook/logbook';
+import { afterPaint } from './afterPaint';
 import { useLogbook } from './logbookStore';
 
 const client = new QueryClient({
@@ -18,13 +20,17 @@ const client = new QueryClient({
   },
 });
 
+function readAgain() {
+  client.removeQueries({ type: 'inactive' });
+  // A read that is still unanswered stands behind the change in the logbook's queue.
+  client.invalidateQueries({}, { cancelRefetch: false });
+}
+
 function follow({ logbook }) {
   client.clear();
-  logbook?.subscribe(() => {
-    client.removeQueries({ type: 'inactive' });
-    // A read that is still unanswered stands behind this change in the logbook's queue.
-    client.invalidateQueries({}, { cancelRefetch: false });
-  });
+  logbook?.subscribe((_, source) =>
+    source === PRESS_SOURCE ? afterPaint(readAgain, 0) : readAgain(),
+  );
 }
 
 follow(useLogbook.getState());

@@ -4,13 +4,16 @@
 import pLimit from 'p-limit';
 import { migrate } from './migrations';
 import { createReader } from './reader';
-import { inTransaction } from './transaction';
+import { installRowWriter } from './rows';
+import { withTransactions } from './transaction';
 import { createWriter } from './writer';
 
 export const PRESS_SOURCE = 'press';
 
-export async function createLogbook(database, { userId, deviceId, clock = Date.now }) {
+export async function createLogbook(connection, { userId, deviceId, clock = Date.now }) {
+  const database = withTransactions(connection);
   await migrate(database);
+  await installRowWriter(database);
   const enqueueNext = pLimit(1);
   // Other work waits outside that queue, so a press never has more than one job ahead of it.
   const waitOutside = pLimit(1);
@@ -21,7 +24,7 @@ export async function createLogbook(database, { userId, deviceId, clock = Date.n
   async function transact(work) {
     const writer = createWriter(reader, clock());
     try {
-      return { result: await inTransaction(database, () => work(writer)), changes: writer.changes };
+      return { result: await database.inTransaction(() => work(writer)), changes: writer.changes };
     } catch (error) {
       reader.memory.forget();
       throw error;
@@ -51,7 +54,7 @@ export async function createLogbook(database, { userId, deviceId, clock = Date.n
 
     close() {
       listeners.clear();
-      return enqueue(() => database.closeAsync());
+      return enqueue(() => connection.closeAsync());
     },
   };
 }

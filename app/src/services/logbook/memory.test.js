@@ -30,18 +30,23 @@ const call = fc.oneof(
 const readBoth = async (reader) => [await readActiveLogs(reader), await reader.getLocal('key')];
 
 test('memory agrees with the database after any writes, whether they commit or fail', () => {
-  const transaction = fc.record({ calls: fc.array(call, { maxLength: 3 }), fails: fc.boolean() });
+  const transaction = fc.record({
+    calls: fc.array(call, { maxLength: 3 }),
+    reads: fc.boolean(),
+    fails: fc.boolean(),
+  });
   return fc.assert(
     fc.asyncProperty(fc.array(transaction, { minLength: 12 }), async (transactions) => {
-      const database = openNodeDatabase();
-      const logbook = await createLogbook(database, account);
+      const logbook = await createLogbook(openNodeDatabase(), account);
       const expectAgreement = async (reader) =>
-        expect(await readBoth(reader)).toEqual(await readBoth(createReader(database, account)));
+        expect(await readBoth(reader)).toEqual(
+          await readBoth(createReader(reader.database, account)),
+        );
 
-      for (const { calls, fails } of transactions) {
+      for (const { calls, reads, fails } of transactions) {
         const written = logbook.write(async (writer) => {
           for (const [method, ...args] of calls) await writer[method](...args);
-          await expectAgreement(writer);
+          if (reads) await expectAgreement(writer);
           if (fails) throw new Error('interrupted');
         });
         await (fails ? expect(written).rejects.toThrow('interrupted') : written);
@@ -53,7 +58,7 @@ test('memory agrees with the database after any writes, whether they commit or f
   );
 });
 
-test('the presses of a ride read nothing from SQLite', async () => {
+test('each press of a ride is one trip to SQLite', async () => {
   const database = openNodeDatabase();
   const logbook = await createLogbook(database, account);
   const press = (kind, details) =>
@@ -62,11 +67,13 @@ test('the presses of a ride read nothing from SQLite', async () => {
     );
   await press('depart', { newId: () => 'shift' });
 
-  const reads = jest.spyOn(database, 'getFirstAsync');
+  const spies = ['runAsync', 'execAsync', 'getFirstAsync'].map((name) =>
+    jest.spyOn(database, name),
+  );
   await press('passengerOn', { newId: () => 'ride', method: 'stand' });
   await press('passengerOff', { distanceM: 2000, computedFareYen: 900 });
   await press('saveFare', { rideId: 'ride', fare: { fareYen: 950 } });
-  expect(reads).not.toHaveBeenCalled();
+  expect(spies.map((spy) => spy.mock.calls.length)).toEqual([3, 0, 0]);
   expect(await logbook.read((reader) => reader.get('rides', 'ride'))).toMatchObject({
     method: 'stand',
     computedFareYen: 900,
