@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../../components/layout';
+import { useSettled } from '../../../stores/afterPaint';
 import { spacing } from '../../../theme';
 import Layer from '../Layer';
 
@@ -57,6 +58,8 @@ const Slab = memo(function Slab({ label, height, onDraggedAway, Content, onDone 
 // `Content` is a component, not children, so that opening redraws nothing but the cover.
 export default memo(function Sheet({ open, onDismiss, ...slab }) {
   const backgroundColor = useTheme().colors.backdrop;
+  // A press just after launch finds neither sheet drawn, and waits only for its own.
+  const drawn = useSettled(0) || open;
 
   useEffect(() => {
     if (!open || Platform.OS !== 'android') return undefined;
@@ -69,7 +72,7 @@ export default memo(function Sheet({ open, onDismiss, ...slab }) {
 
   return (
     <Layer shown={open} style={{ backgroundColor }}>
-      <Slab onDraggedAway={onDismiss} {...slab} />
+      {drawn && <Slab onDraggedAway={onDismiss} {...slab} />}
     </Layer>
   );
 });
