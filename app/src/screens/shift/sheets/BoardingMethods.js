@@ -13,6 +13,7 @@ import { useTranslation } from '../../../i18n';
 import { passengerOn } from '../../../stores/pressActions';
 import { radius, size, spacing } from '../../../theme';
 import { singleTap } from '../singleTap';
+import SheetBody from './SheetBody';
 
 export default function BoardingMethods({ onDone }) {
   const { t } = useTranslation();
@@ -27,18 +28,20 @@ export default function BoardingMethods({ onDone }) {
       >
         {t('shift.howFound')}
       </Text>
-      {METHODS.map((method) => (
-        <Tap
-          key={method}
-          onPress={singleTap(() => passengerOn(method).then(onDone))}
-          style={[styles.method, fills.primaryContainer]}
-        >
-          <Glyph name={METHOD_ICONS[method]} size={36} tone="primary" />
-          <Text variant="headlineSmall" tone="onPrimaryContainer" style={layout.fill}>
-            {t(`common.methods.${method}`)}
-          </Text>
-        </Tap>
-      ))}
+      <SheetBody>
+        {METHODS.map((method) => (
+          <Tap
+            key={method}
+            onPress={singleTap(() => passengerOn(method).then(onDone))}
+            style={[styles.method, fills.primaryContainer]}
+          >
+            <Glyph name={METHOD_ICONS[method]} size={36} tone="primary" />
+            <Text variant="headlineSmall" tone="onPrimaryContainer" style={layout.fill}>
+              {t(`common.methods.${method}`)}
+            </Text>
+          </Tap>
+        ))}
+      </SheetBody>
       <ActionButton mode="text" onPress={singleTap(onDone)} style={styles.cancel}>
         {t('common.cancel')}
       </ActionButton>

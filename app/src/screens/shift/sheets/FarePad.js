@@ -22,6 +22,7 @@ import AmountTab from './AmountTab';
 import ChipRow from './ChipRow';
 import FareButtons, { UndoDropOff } from './FareButtons';
 import Keypad from './Keypad';
+import SheetBody from './SheetBody';
 
 const USUAL_PICKUP_FEES = [0, 300, 400, 500];
 
@@ -74,32 +75,34 @@ export default memo(function FarePad({ ride, travel, habit, onNextPassenger }) {
 
   return (
     <>
-      <View style={styles.row}>{amountTab('fareYen', true)}</View>
-      <View style={styles.row}>
-        {amountTab('pickupFeeYen')}
-        {amountTab('tollYen')}
-        <UndoDropOff />
-      </View>
-      {message || quickAmounts.length === 0 ? (
-        <Notice tint={message ? 'error' : 'info'}>{message ?? t('fare.noDistance')}</Notice>
-      ) : (
+      <SheetBody>
+        <View style={styles.row}>{amountTab('fareYen', true)}</View>
+        <View style={styles.row}>
+          {amountTab('pickupFeeYen')}
+          {amountTab('tollYen')}
+          <UndoDropOff />
+        </View>
+        {message || quickAmounts.length === 0 ? (
+          <Notice tint={message ? 'error' : 'info'}>{message ?? t('fare.noDistance')}</Notice>
+        ) : (
+          <ChipRow
+            label={t('fare.likelyAmounts')}
+            values={quickAmounts}
+            textOf={formatYen}
+            figures
+            value={entry.amounts[entry.field]}
+            onChange={(yen) => addStep((last) => setAmount(last, yen))}
+          />
+        )}
+        <Keypad onKey={onKey} />
         <ChipRow
-          label={t('fare.likelyAmounts')}
-          values={quickAmounts}
-          textOf={formatYen}
-          figures
-          value={entry.amounts[entry.field]}
-          onChange={(yen) => addStep((last) => setAmount(last, yen))}
+          label={t('fare.payment')}
+          values={PAYMENTS}
+          textOf={paymentText}
+          value={payment ?? habit.payment}
+          onChange={setPayment}
         />
-      )}
-      <Keypad onKey={onKey} />
-      <ChipRow
-        label={t('fare.payment')}
-        values={PAYMENTS}
-        textOf={paymentText}
-        value={payment ?? habit.payment}
-        onChange={setPayment}
-      />
+      </SheetBody>
       <FareButtons onNextPassenger={nextPassenger} onSave={save} style={styles.row} />
     </>
   );

@@ -42,8 +42,8 @@ export default memo(function Keypad({ onKey }) {
 });
 
 const styles = StyleSheet.create({
-  // On a very short screen the keys give way, so that Save stays in reach.
-  row: { flex: 1, flexDirection: 'row', gap: 6 },
+  // On a very short screen the keys give way, down to the height of their digits.
+  row: { flex: 1, minHeight: 40, flexDirection: 'row', gap: 6 },
   key: {
     flex: 1,
     minHeight: 0,

@@ -13,6 +13,8 @@ import { spacing } from '../../../theme';
 import Layer from '../Layer';
 
 const BRISK = { duration: 100 };
+// The library takes a position of 0 for none, and leaves the sheet wherever it was.
+const NEARLY_WHOLE = ['99.5%'];
 
 // Only the handle drags: a finger that slides on a key in a moving car must still press it.
 const Slab = memo(function Slab({ label, height, onDraggedAway, Content, onDone }) {
@@ -26,14 +28,13 @@ const Slab = memo(function Slab({ label, height, onDraggedAway, Content, onDone 
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={[layout.shrink, { height: height + bottom, marginTop: top }]}>
       <BottomSheet
         ref={sheet}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        snapPoints={[height + bottom]}
-        topInset={top}
+        snapPoints={NEARLY_WHOLE}
         animateOnMount={false}
         animationConfigs={BRISK}
         enableDynamicSizing={false}
@@ -71,7 +72,7 @@ export default memo(function Sheet({ open, onDismiss, ...slab }) {
   }, [open, onDismiss]);
 
   return (
-    <Layer shown={open} style={{ backgroundColor }}>
+    <Layer shown={open} style={[styles.cover, { backgroundColor }]}>
       {drawn && <Slab onDraggedAway={onDismiss} {...slab} />}
     </Layer>
   );
@@ -88,6 +89,7 @@ const Handle = () => (
 );
 
 const styles = StyleSheet.create({
+  cover: { justifyContent: 'flex-end' },
   background: { borderTopLeftRadius: spacing.xl, borderTopRightRadius: spacing.xl },
   handle: { alignItems: 'center', padding: spacing.sm },
   grip: { width: 40, height: 4, borderRadius: 2 },
