@@ -1,5 +1,5 @@
-// Every screen and sheet on a small phone: target sizes, contrast, names, no text past the edge and
-// no raw text keys.
+// Every screen and sheet on a small phone: target sizes, contrast, names, no text past the edge, no
+// word broken in two and no raw text keys.
 
 import AxeBuilder from '@axe-core/playwright';
 import { inventLogbook } from '../../dev/demo/logbook.js';
@@ -33,6 +33,21 @@ const textPastEdge = (page) =>
         .map((text) => text.textContent),
     );
 
+// Addresses are left out: they may be longer than a line.
+function brokenWords() {
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const broken = [];
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.data.matchAll(/[\w¥@.,/]+/g)) {
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (range.getClientRects().length > 1 && !/@|\.org/.test(word)) broken.push(word);
+    }
+  }
+  return broken;
+}
+
 // What a press has put away leaves the keyboard's reach a moment later.
 const nothingHiddenIsFocusable = () =>
   [...document.querySelectorAll('[aria-hidden=true] button:not([inert] *)')].every(
@@ -49,24 +64,31 @@ const inspector = (page) => async (screen) => {
   );
   expect.soft(found, screen).toEqual([]);
   expect.soft(await textPastEdge(page), screen).toEqual([]);
+  expect.soft(await page.evaluate(brokenWords), screen).toEqual([]);
   expect.soft(await smallTargets(page, onShift ? 56 : 48), screen).toEqual([]);
   expect
     .soft(await page.locator('body').innerText(), screen)
     .not.toMatch(/{{|\b(common|shift|report|settings|insight)\.\w|NaN|undefined/);
 };
 
-for (const [locale, colorScheme] of [
-  ['ja', 'dark'],
-  ['en', 'light'],
+for (const [locale, colorScheme, textScale] of [
+  ['ja', 'dark', 1],
+  ['en', 'light', 1],
+  ['en', 'dark', 1.5],
 ]) {
   for (const tour of [tourEmpty, tourFull]) {
-    test(`${tour.name} in ${locale}, ${colorScheme}`, async ({ admin, newPhone }) => {
+    test(`${tour.name} in ${locale}, ${colorScheme}, text at ${textScale}×`, async ({
+      admin,
+      newPhone,
+    }) => {
       test.slow();
       const login = newLogin();
       login.email = `an.address.too.long.for.one.line.${login.email}`;
       if (tour === tourFull)
         await createDriver(admin, { login, logs: inventLogbook({ days: 60, now: Date.now() }) });
       const phone = await newPhone({ locale, colorScheme, viewport: { width: 360, height: 640 } });
+      await phone.enlargeText(textScale);
+      await phone.visit();
       await tour(phone, translatorFor(locale), inspector(phone.page), login);
     });
   }

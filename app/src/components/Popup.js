@@ -28,7 +28,7 @@ export default function Popup({ title, onDismiss, actions, high, snug, children 
           aria-label={title}
           style={[layout.shrink, styles.dialog, snug && styles.snugDialog]}
         >
-          <Text variant="titleLarge" role="heading" aria-level={2}>
+          <Text variant="titleLarge" role="heading" aria-level={2} style={snug && styles.snugTitle}>
             {title}
           </Text>
           <ScrollView
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   dialog: { padding: spacing.lg, gap: spacing.lg },
   snugFrame: { paddingHorizontal: spacing.xs },
   snugDialog: { paddingHorizontal: spacing.sm, gap: spacing.xs },
+  snugTitle: { paddingHorizontal: spacing.sm },
   body: { gap: spacing.md },
   action: { flexGrow: 1, flexShrink: 1, minWidth: '35%', minHeight: size.shiftTarget },
 });

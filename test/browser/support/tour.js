@@ -74,8 +74,8 @@ async function tourShift(phone, t, stop) {
   const suggestions = phone.page
     .getByRole('region', { name: t('insight.suggestions') })
     .getByRole('listitem');
-  await see('home', suggestions);
   await tap('common.dismiss');
+  await see('home', suggestions);
   await tap('common.menu');
   await see('menu', 'common.screens.Home');
   await tap('common.screens.Home');

@@ -6,6 +6,7 @@ import { layout } from '../../components/layout';
 import Rank from '../../components/Rank';
 import Tap from '../../components/Tap';
 import Text, { Caption } from '../../components/Text';
+import { useLargeText } from '../../components/useTextScale';
 import { spacing } from '../../theme';
 
 export default function RankedRow({ number, title, details, figure, onPress }) {
@@ -14,8 +15,8 @@ export default function RankedRow({ number, title, details, figure, onPress }) {
     <Row onPress={onPress} style={[layout.row, styles.row]}>
       <Rank number={number} />
       <View style={layout.fill}>
-        <View style={layout.columns}>
-          <Text variant="titleMedium" style={layout.fill}>
+        <View style={[useLargeText() ? layout.wrap : layout.columns, styles.heading]}>
+          <Text variant="titleMedium" style={layout.shrink}>
             {title}
           </Text>
           <Text variant="titleMedium" figures>
@@ -29,5 +30,6 @@ export default function RankedRow({ number, title, details, figure, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', rowGap: 0 },
   row: { paddingVertical: spacing.xs },
 });
