@@ -1,12 +1,16 @@
-// Paper's plugin keeps the components that the app does not use out of a release bundle.
+const { sep } = require('node:path');
+
+const isOwnCode = (file) => file?.startsWith(__dirname + sep) && !file.includes('node_modules');
 
 module.exports = {
   presets: ['babel-preset-expo'],
+  // Metro defers only named imports. With this, a default import too runs when it is first used.
   overrides: [
     {
-      test: (file) => file?.startsWith(__dirname) && !file.includes('node_modules'),
+      test: isOwnCode,
       plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
     },
   ],
+  // Paper's plugin keeps the components that the app does not use out of a release bundle.
   env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -28,10 +28,12 @@ export default function Placard({ icon, title, detail, children }) {
 }
 
 // Most reads are over before a spinner would be seen, and drawing one only delays them.
+const SPINNER_AFTER_MS = 300;
+
 export function Loading() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!useSettled()) return null;
+  if (!useSettled(SPINNER_AFTER_MS)) return null;
   return (
     <View style={styles.placard}>
       <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />

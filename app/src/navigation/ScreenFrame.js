@@ -3,17 +3,18 @@
 import CrashGuard from '../components/CrashGuard';
 import { Loading } from '../components/Placard';
 import { useTranslation } from '../i18n';
-import { useLaunched } from '../stores/sessionStore';
+import { useLaunched, useSession } from '../stores/sessionStore';
 import TopBar from './TopBar';
 
 export default function ScreenFrame({ name, Screen, ownBar, menuIcon, route, navigation }) {
   const { t } = useTranslation();
   const launched = useLaunched();
+  const pressable = useSession(({ status }) => status === 'open' && name === 'Home');
   return (
     <>
       {!ownBar && <TopBar title={t(`common.screens.${name}`)} withMenu={Boolean(menuIcon)} />}
       <CrashGuard>
-        {launched ? <Screen route={route} navigation={navigation} /> : <Loading />}
+        {launched || pressable ? <Screen route={route} navigation={navigation} /> : <Loading />}
       </CrashGuard>
     </>
   );

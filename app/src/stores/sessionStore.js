@@ -17,14 +17,18 @@ import { followHabit } from './habitStore';
 import { currentLogbook, useLogbook } from './logbookStore';
 import { followSettings, isSetUp, useSettings } from './profileStore';
 import { dismissMessage } from './promptStore';
-import { followShift } from './shiftStore';
+import { followDay, followShift, useDay } from './shiftStore';
 import { followUnsent, useSync } from './syncStore';
 import { followTracking } from './trackingStore';
 
 // status is 'launching', 'signedOut', 'open' or 'failed'.
 export const useSession = create(() => ({ status: 'launching', account: null, problem: null }));
 
-export const useLaunched = () => useSession((state) => state.status !== 'launching');
+// The main button works as soon as the logbook is open. All else waits for the day's figures too.
+export function useLaunched() {
+  const dayKnown = useDay(({ date }) => date !== null);
+  return useSession(({ status }) => (status === 'open' ? dayKnown : status !== 'launching'));
+}
 
 // A driver often opens the app in order to press, and starting Firebase would hold that up.
 const FIRST_PRESS_MS = 1000;
@@ -54,8 +58,10 @@ export async function launch() {
     useLogbook.setState({ logbook });
     await followSettings(logbook);
     useSync.setState({ profileFetched: isSetUp(useSettings.getState()) });
-    stops.push(await followShift(logbook), followHabit(logbook), followTracking(logbook));
+    await followShift(logbook);
+    stops.push(followHabit(logbook), followTracking(logbook));
     useSession.setState({ status: 'open' });
+    stops.push(await followDay(logbook));
     await loadDriverWeather(logbook);
     linkWhenLoaded(logbook, await followUnsent(logbook));
   } catch (error) {

@@ -53,8 +53,10 @@ async function readDay(reader) {
   return { date, latestShift, logs: await readLogsBetween(reader, date, date) };
 }
 
-export async function followShift(logbook) {
-  await mirror(logbook, useShift, readDashboard, (changes, source) => source !== PRESS_SOURCE);
+export const followShift = (logbook) =>
+  mirror(logbook, useShift, readDashboard, (changes, source) => source !== PRESS_SOURCE);
+
+export async function followDay(logbook) {
   const refreshDay = await mirror(logbook, useDay, readDay, changesAny(LOG_COLLECTIONS));
   // "Today" also moves on by the clock alone.
   const timer = setInterval(refreshDay, MINUTE_MS);

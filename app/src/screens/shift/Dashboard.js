@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openRide } from '@andon/core/shift/shiftLog';
 import { layout } from '../../components/layout';
 import { useLagging } from '../../stores/afterPaint';
+import { useLaunched } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import DashboardBar from './DashboardBar';
 import DashboardNotice from './DashboardNotice';
@@ -26,7 +27,7 @@ export default memo(function Dashboard({ state, covered, onBoarding }) {
     <>
       <View inert={covered} style={layout.stack}>
         <DashboardBar />
-        <DashboardNotice style={column} />
+        {useLaunched() && <DashboardNotice style={column} />}
       </View>
       <View style={[column, styles.faces, { marginBottom: bottom }]}>
         <View style={layout.fill}>

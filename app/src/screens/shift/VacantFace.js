@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { dutyState } from '@andon/core/shift/presses';
 import AdSlot from '../../components/AdSlot';
 import CrashGuard from '../../components/CrashGuard';
+import { layout } from '../../components/layout';
 import { later } from '../../navigation/later';
 import { useLagging } from '../../stores/afterPaint';
 import { depart } from '../../stores/pressActions';
+import { useLaunched } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import AlertLine from './AlertLine';
 import GoalCard from './GoalCard';
@@ -16,7 +18,7 @@ import SideButtons from './SideButtons';
 
 const SuggestionCard = later('SuggestionCard');
 
-export default memo(function VacantFace({ state: { log, lastPress, fareSheet }, onBoarding }) {
+function AboveMainButton({ log, lastPress, fareSheet }) {
   const free = dutyState(log) !== 'occupied' && fareSheet === null;
   // Suggestions are the heaviest part, so they follow a moment after the rest.
   const advising = useLagging(free, false) && free;
@@ -36,6 +38,15 @@ export default memo(function VacantFace({ state: { log, lastPress, fareSheet }, 
         )}
       </View>
       <SideButtons log={log} lastPress={lastPress} />
+    </>
+  );
+}
+
+export default memo(function VacantFace({ state, onBoarding }) {
+  const { log } = state;
+  return (
+    <>
+      {useLaunched() ? <AboveMainButton {...state} /> : <View style={layout.fill} />}
       <MainButton press={log ? 'passengerOn' : 'depart'} onPress={log ? onBoarding : depart} />
     </>
   );

@@ -8,9 +8,10 @@ import { createLogbook } from './logbook';
 import { withPreparedWrites } from './preparedWrites';
 
 // A commit is one flush to disk, and survives a power cut. A browser has no shared memory, so it
-// allows the write-ahead log only under an exclusive lock.
-const DURABLE_AND_QUICK =
-  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
+// allows the write-ahead log only under an exclusive lock. Each launch reads that log through, so
+// it is kept short.
+const DURABLE_AND_QUICK = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 200`;
 
 const databaseName = (userId) => `logbook-${userId}.db`;
 const opened = new Map();
