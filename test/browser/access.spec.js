@@ -42,7 +42,8 @@ function brokenWords() {
     for (const { 0: word, index } of texts.currentNode.data.matchAll(/[\w¥@.,/]+/g)) {
       range.setStart(texts.currentNode, index);
       range.setEnd(texts.currentNode, index + word.length);
-      if (range.getClientRects().length > 1 && !/@|\.org/.test(word)) broken.push(word);
+      const lines = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+      if (lines.size > 1 && !/@|\.org/.test(word)) broken.push(word);
     }
   }
   return broken;
