@@ -61,9 +61,8 @@ async function play(schedule, { openServer, untilHolds, sabotage, onEvent }) {
     const write = phone.logbook.write(async (writer) => {
       await DEEDS[kind](writer, pick, () => `${pick}-${(ids += 1)}`);
       const edits = [];
-      // Only tombstones are read back: a query would keep a press from being one statement.
-      for (const { collection, id, after } of writer.changes) {
-        edits.push({ collection, record: after ?? (await writer.stored(collection, [id]))[0] });
+      for (const { collection, id } of writer.changes) {
+        edits.push({ collection, record: (await writer.stored(collection, [id]))[0] });
       }
       return edits;
     });

@@ -4,16 +4,13 @@
 import pLimit from 'p-limit';
 import { migrate } from './migrations';
 import { createReader } from './reader';
-import { installRowWriter } from './rows';
-import { withTransactions } from './transaction';
+import { inTransaction } from './transaction';
 import { createWriter } from './writer';
 
 export const PRESS_SOURCE = 'press';
 
-export async function createLogbook(connection, { userId, deviceId, clock = Date.now }) {
-  const database = withTransactions(connection);
+export async function createLogbook(database, { userId, deviceId, clock = Date.now }) {
   await migrate(database);
-  await installRowWriter(database);
   const enqueueNext = pLimit(1);
   // Other work waits outside that queue, so a press never has more than one job ahead of it.
   const waitOutside = pLimit(1);
@@ -24,7 +21,7 @@ export async function createLogbook(connection, { userId, deviceId, clock = Date
   async function transact(work) {
     const writer = createWriter(reader, clock());
     try {
-      return { result: await database.inTransaction(() => work(writer)), changes: writer.changes };
+      return { result: await inTransaction(database, () => work(writer)), changes: writer.changes };
     } catch (error) {
       reader.memory.forget();
       throw error;
@@ -54,7 +51,7 @@ export async function createLogbook(connection, { userId, deviceId, clock = Date
 
     close() {
       listeners.clear();
-      return enqueue(() => connection.closeAsync());
+      return enqueue(() => database.closeAsync());
     },
   };
 }

@@ -1,5 +1,7 @@
 // The database's schema. A released step never changes: a change is a new step at the end.
 
+import { inTransaction } from './transaction';
+
 const STEPS = [
   `CREATE TABLE records (
      collection TEXT NOT NULL,
@@ -30,7 +32,7 @@ const STEPS = [
 export async function migrate(database) {
   const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
   for (let step = version; step < STEPS.length; step += 1) {
-    await database.inTransaction(() =>
+    await inTransaction(database, () =>
       database.execAsync(`${STEPS[step]} PRAGMA user_version = ${step + 1};`),
     );
   }

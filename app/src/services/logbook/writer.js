@@ -2,8 +2,14 @@
 
 import { idsOf } from '@andon/core/lists';
 import { invalidField } from '@andon/core/records/validation';
-import { isLive, stampEdit, tombstone } from '@andon/core/records/versions';
-import { localRow, recordRow } from './rows';
+import { isLive, isRepair, stampEdit, tombstone } from '@andon/core/records/versions';
+
+const UPSERT = `
+  WITH given AS MATERIALIZED (SELECT value FROM json_each(?))
+  INSERT OR REPLACE INTO records
+    (collection, syncState, savedAt, id, parentId, at, active, unfinished, body)
+  SELECT ?, ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5
+  FROM given`;
 
 const MARK = `
   UPDATE records SET syncState = ? WHERE rowid IN (
@@ -11,6 +17,25 @@ const MARK = `
     ON collection = sent.value ->> 0 AND records.id = sent.value ->> 1
     WHERE syncState != 'synced'
       AND body ->> 'editedAt' = sent.value ->> 2 AND body ->> 'deviceId' = sent.value ->> 3)`;
+
+// "Unfinished" is what no driver has ended yet: all that sync may have to repair.
+const INDEXED_COLUMNS = {
+  shifts: (shift) => ({
+    parentId: shift.reportId,
+    at: shift.departAt,
+    active: shift.status === 'active',
+    unfinished: shift.status === 'active' || isRepair(shift),
+  }),
+  rides: (ride) => ({ parentId: ride.shiftId, at: ride.onAt, unfinished: ride.offAt === null }),
+  breaks: (rest) => ({ parentId: rest.shiftId, at: rest.startAt, unfinished: rest.endAt === null }),
+};
+
+// A tombstone has no parent and no time, so it drops out of every indexed query.
+function toRow(collection, record) {
+  const columns = isLive(record) ? INDEXED_COLUMNS[collection]?.(record) : null;
+  const { parentId = null, at = null, active = false, unfinished = false } = columns ?? {};
+  return [record.id, parentId, at, active, unfinished, record];
+}
 
 export function createWriter(reader, now) {
   const { database, memory, userId, deviceId } = reader;
@@ -20,7 +45,8 @@ export function createWriter(reader, now) {
   async function store(collection, edits, syncState) {
     if (edits.length === 0) return;
     const records = edits.map(({ after }) => after);
-    for (const record of records) database.hold(recordRow(collection, record, now, syncState));
+    const rows = JSON.stringify(records.map((record) => toRow(collection, record)));
+    await database.runAsync(UPSERT, [rows, collection, syncState, now]);
     memory.noteSaved(collection, records);
     for (const { before, after } of edits) {
       changes.push({
@@ -82,7 +108,8 @@ export function createWriter(reader, now) {
 
     async setLocal(key, value) {
       const text = JSON.stringify(value);
-      database.hold(localRow(key, text));
+      if (value === null) await database.runAsync('DELETE FROM local WHERE key = ?', [key]);
+      else await database.runAsync('INSERT OR REPLACE INTO local VALUES (?, ?)', [key, text]);
       memory.locals.set(key, text);
     },
   };
