@@ -8,7 +8,12 @@ module.exports = {
   overrides: [
     {
       test: isOwnCode,
-      plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
+      // Only in a release: it breaks Fast Refresh.
+      env: {
+        production: {
+          plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
+        },
+      },
     },
   ],
   // Paper's plugin keeps the components that the app does not use out of a release bundle.
